@@ -1,0 +1,13 @@
+const {withGradleProperties} = require('expo/config-plugins')
+
+const key = 'AsyncStorage_db_size_in_MB'
+
+/** Android's default of 6 MB would not hold several accounts' drafts, lists and caches. */
+module.exports = config =>
+  withGradleProperties(config, mod => {
+    mod.modResults = [
+      ...mod.modResults.filter(item => item.key !== key),
+      {type: 'property', key, value: '64'},
+    ]
+    return mod
+  })
