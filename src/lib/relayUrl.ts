@@ -1,0 +1,33 @@
+import {parseUrl} from './url'
+
+export type RelayUrlProblem = 'empty' | 'scheme' | 'insecure' | 'malformed'
+
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
+const HOST = /^([\p{L}\p{N}_-]+\.)+[\p{L}\p{N}-]+$|^\[[\da-f:]+\]$/u
+
+/** Gives every spelling of a relay's address one form, or says why it is none. */
+export function parseRelayUrl(
+  typed: string,
+  {allowInsecure = false} = {},
+): {url: string} | {problem: RelayUrlProblem} {
+  // A Japanese keyboard types 。 for a dot, ー for a hyphen and ・ for a slash.
+  const text = typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/。/g, '.')
+    .replace(/・/g, '/')
+    .replace(/([\w-])[ー−‐]/g, '$1-')
+  if (!text) return {problem: 'empty'}
+  const [, scheme = 'wss', rest = ''] =
+    /^(?:([a-z][a-z\d+.-]*):\/\/)?([^]*)$/i.exec(text) ?? []
+  if (!/^wss?$/i.test(scheme)) return {problem: 'scheme'}
+  const url = /\s/.test(rest) ? undefined : parseUrl(`${scheme}://${rest}`)
+  if (!url || url.username || url.password) return {problem: 'malformed'}
+  const local = LOOPBACK.test(url.hostname)
+  if (!local && !allowInsecure) {
+    if (!HOST.test(url.hostname)) return {problem: 'malformed'}
+    if (url.protocol === 'ws:') return {problem: 'insecure'}
+  }
+  const path = url.pathname.replace(/\/+$/, '')
+  return {url: `${url.protocol}//${url.host.toLowerCase()}${path}${url.search}`}
+}

@@ -1,0 +1,13 @@
+import type {Paths} from './paths'
+
+export type ArticleRoutes = {
+  /** `author` is an npub. */
+  Articles: {tag?: string; author?: string} | undefined
+  /** `code` is the naddr of the article to update; `draft` is a draft's id. */
+  ArticleEditor: {code?: string; draft?: string} | undefined
+}
+
+export const articlePaths: Paths<ArticleRoutes> = {
+  Articles: 'articles',
+  ArticleEditor: 'articles/edit',
+}

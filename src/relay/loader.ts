@@ -1,0 +1,72 @@
+import {getOrCreate} from '#/lib/collections'
+import type {Lookup} from '#/nostr/lookups'
+
+import type {Outcome} from './connection'
+import type {RelayPool} from './pool'
+
+type Batch = {keys: Map<Lookup, Set<string>>; done: Promise<Outcome>}
+type Result = {at: number; done: Promise<Outcome>}
+
+/** Long enough for the rows of one screen to ask together. */
+const GATHER_MS = 30
+const FRESH_MS = 5 * 60_000
+const MOST_REMEMBERED = 5000
+
+/** Gathers the look-ups of visible rows into one request for each relay. Results go to the store. */
+export class Loader {
+  private readonly batches = new Map<string, Batch>()
+  private readonly results = new Map<Lookup, Map<string, Result>>()
+
+  constructor(private readonly pool: RelayPool) {
+    pool.store.evicted.listen(() => this.results.clear())
+  }
+
+  /** `complete` when at least one relay really answered. An unanswered look-up is not remembered. */
+  load(
+    lookup: Lookup,
+    key: string,
+    relays: readonly string[],
+  ): Promise<Outcome> {
+    const relayKey = relays.join(' ')
+    const resultKey = `${key} ${relayKey}`
+    const results = getOrCreate(
+      this.results,
+      lookup,
+      () => new Map<string, Result>(),
+    )
+    const known = results.get(resultKey)
+    if (known && Date.now() - known.at < FRESH_MS) return known.done
+    if (results.size >= MOST_REMEMBERED) results.clear()
+
+    const batch = getOrCreate(this.batches, relayKey, () =>
+      this.openBatch(relayKey, relays),
+    )
+    getOrCreate(batch.keys, lookup, () => new Set()).add(key)
+    const done = batch.done.then(outcome => {
+      if (outcome === 'partial') results.delete(resultKey)
+      return outcome
+    })
+    results.set(resultKey, {at: Date.now(), done})
+    return done
+  }
+
+  /** Makes the next look-ups ask again, as after a pull to refresh. */
+  forget(): void {
+    this.results.clear()
+  }
+
+  private openBatch(relayKey: string, relays: readonly string[]): Batch {
+    const keys: Batch['keys'] = new Map()
+    const done = new Promise(resolve => setTimeout(resolve, GATHER_MS)).then(
+      async (): Promise<Outcome> => {
+        this.batches.delete(relayKey)
+        const filters = [...keys].flatMap(([lookup, wanted]) =>
+          lookup([...wanted]),
+        )
+        const {complete} = await this.pool.query(relays, filters)
+        return complete.length > 0 ? 'complete' : 'partial'
+      },
+    )
+    return {keys, done}
+  }
+}

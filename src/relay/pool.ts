@@ -1,0 +1,286 @@
+import {getOrCreate, unique} from '#/lib/collections'
+import {Signal, type Stop} from '#/lib/signal'
+import {nowSeconds} from '#/lib/time'
+import {isSameEvent, type NostrEvent} from '#/nostr/event'
+import {compileFilters, type Filter, packRequests} from '#/nostr/filter'
+
+import {
+  type AuthSigner,
+  Connection,
+  type Outcome,
+  type Verdict,
+} from './connection'
+import {EventStore} from './eventStore'
+import type {Limits} from './limits'
+import type {SocketState} from './socket'
+import {TIMING, type Timing} from './timing'
+import {VerifyQueue} from './verifyQueue'
+
+export type PoolOptions = {
+  signAuth?: AuthSigner
+  /** Events that nostr-tools must judge by itself: the user's own profile and lists. */
+  isCritical?(event: NostrEvent): boolean
+  timing?: Partial<Timing>
+}
+
+export type ReadOptions = {
+  /** Gets each verified event, once for each relay that delivers it. */
+  onEvent?(event: NostrEvent, relay: string): void
+  /** Lets what is on screen be verified first. */
+  background?: boolean
+}
+
+export type Answer = {
+  events: NostrEvent[]
+  /** The relays that sent a real EOSE. For the others nothing can be concluded. */
+  complete: string[]
+}
+
+export type Receipt = {accepted: true} | {accepted: false; verdicts: Verdict[]}
+
+type Conduct = {backlog: number; valid: number; forged: number}
+
+const SUSPECT_AFTER = 3
+const DROP_AFTER = 50
+/** A relay that is this far ahead of verification is not listened to until it is caught up. */
+const LARGEST_BACKLOG = 10_000
+/** Live requests start this many seconds back, for clocks that differ. */
+const LIVE_OVERLAP = 60
+/** Beyond this many requests, a live filter's authors are matched on the device instead. */
+const MOST_LIVE_REQUESTS = 3
+
+/** One connection for each relay, shared by all purposes. Only verified events leave it. */
+export class RelayPool {
+  readonly store = new EventStore()
+  readonly timing: Timing
+  readonly queue: VerifyQueue
+  readonly stateChanged = new Signal<{relay: string; state: SocketState}>()
+  /** The user's own events, as soon as a relay accepts them. */
+  readonly published = new Signal<NostrEvent>()
+  private readonly connections = new Map<string, Connection>()
+  private readonly conduct = new Map<string, Conduct>()
+  private closed = false
+
+  constructor(private readonly options: PoolOptions = {}) {
+    this.timing = {...TIMING, ...options.timing}
+    this.queue = new VerifyQueue({
+      isCritical: options.isCritical ?? (() => false),
+      isSuspect: relay => this.conductOf(relay).forged >= SUSPECT_AFTER,
+    })
+  }
+
+  stateOf(relay: string): SocketState {
+    return this.connections.get(relay)?.state ?? 'idle'
+  }
+
+  limitsOf(relay: string): Limits {
+    return this.connection(relay).limits
+  }
+
+  /** Asks one relay, and resolves once it has ended and all it sent is verified. */
+  async ask(
+    relay: string,
+    filters: readonly Filter[],
+    options: ReadOptions = {},
+  ): Promise<Outcome> {
+    const outcomes = await Promise.all(
+      packRequests(filters).map(request =>
+        this.request(relay, request, options),
+      ),
+    )
+    return outcomes.includes('partial') ? 'partial' : 'complete'
+  }
+
+  /** Asks several relays, waiting `wait` ms at most. Later answers still reach the store and `onEvent`. */
+  async query(
+    relays: readonly string[],
+    filters: readonly Filter[],
+    {wait = this.timing.page, ...options}: ReadOptions & {wait?: number} = {},
+  ): Promise<Answer> {
+    const events = new Set<NostrEvent>()
+    const complete: string[] = []
+    const onEvent = (event: NostrEvent, relay: string) => {
+      events.add(event)
+      options.onEvent?.(event, relay)
+    }
+    await waitAtMost(
+      wait,
+      unique(relays).map(async relay => {
+        const outcome = await this.ask(relay, filters, {...options, onEvent})
+        if (outcome === 'complete') complete.push(relay)
+      }),
+    )
+    return {events: [...events], complete: [...complete]}
+  }
+
+  /** Follows new events until stopped. After a reconnection it asks for what it missed. */
+  watch(
+    relays: readonly string[],
+    filters: readonly Filter[],
+    options: ReadOptions,
+  ): Stop {
+    const matches = compileFilters(filters)
+    let requests = packRequests(filters)
+    if (requests.length > MOST_LIVE_REQUESTS) {
+      requests = packRequests(filters.map(({authors: _, ...rest}) => rest))
+    }
+    let stopped = false
+    const stops = unique(relays).flatMap(relay =>
+      requests.map(request => {
+        let heard = nowSeconds()
+        return this.connection(relay).request({
+          live: true,
+          filters: () =>
+            request.map(filter => ({
+              ...filter,
+              since: Math.max(filter.since ?? 0, heard - LIVE_OVERLAP),
+            })),
+          onEvent: event => {
+            if (!matches(event)) return
+            this.receive(event, relay, options, stored => {
+              if (!stored || stopped) return
+              heard = Math.max(heard, Math.min(stored.created_at, nowSeconds()))
+              options.onEvent?.(stored, relay)
+            })
+          },
+        })
+      }),
+    )
+    return () => {
+      stopped = true
+      for (const stop of stops) stop()
+    }
+  }
+
+  /** Succeeds on the first `OK true` and keeps sending to the rest. */
+  publish(event: NostrEvent, relays: readonly string[]): Promise<Receipt> {
+    return new Promise(resolve => {
+      let announced = false
+      const verdicts = unique(relays).map(async relay => {
+        const verdict = await this.connection(relay).publish(event)
+        if (verdict.status === 'accepted') {
+          const stored = this.store.add(event, [relay])
+          if (!announced) this.published.emit(stored)
+          announced = true
+          resolve({accepted: true})
+        }
+        return verdict
+      })
+      void Promise.all(verdicts).then(all =>
+        resolve({accepted: false, verdicts: all}),
+      )
+    })
+  }
+
+  /** Verifies an event that came inside another, such as a repost, and stores it. */
+  admit(
+    event: NostrEvent,
+    options: ReadOptions = {},
+  ): Promise<NostrEvent | undefined> {
+    return new Promise(resolve =>
+      this.receive(event, undefined, options, resolve),
+    )
+  }
+
+  wake(): void {
+    for (const connection of this.connections.values()) connection.wake()
+  }
+
+  close(): void {
+    this.closed = true
+    for (const connection of this.connections.values()) connection.close()
+    this.queue.clear()
+  }
+
+  private connection(relay: string): Connection {
+    return getOrCreate(this.connections, relay, () => {
+      const connection = new Connection(
+        relay,
+        this.timing,
+        this.options.signAuth,
+        state => this.stateChanged.emit({relay, state}),
+      )
+      if (this.closed) connection.close()
+      return connection
+    })
+  }
+
+  private conductOf(relay: string): Conduct {
+    return getOrCreate(this.conduct, relay, () => ({
+      backlog: 0,
+      valid: 0,
+      forged: 0,
+    }))
+  }
+
+  private request(
+    relay: string,
+    filters: Filter[],
+    options: ReadOptions,
+  ): Promise<Outcome> {
+    const matches = compileFilters(filters)
+    return new Promise(resolve => {
+      let unverified = 0
+      let ended: Outcome | undefined
+      let overflowed = false
+      const finish = () => {
+        if (ended && unverified === 0) resolve(overflowed ? 'partial' : ended)
+      }
+      this.connection(relay).request({
+        filters: () => filters,
+        onEvent: event => {
+          if (!matches(event)) return
+          unverified++
+          overflowed ||= this.conductOf(relay).backlog >= LARGEST_BACKLOG
+          this.receive(event, relay, options, stored => {
+            unverified--
+            if (stored) options.onEvent?.(stored, relay)
+            finish()
+          })
+        },
+        onEnd: outcome => {
+          ended = outcome
+          finish()
+        },
+      })
+    })
+  }
+
+  private receive(
+    event: NostrEvent,
+    relay: string | undefined,
+    {background = false}: ReadOptions,
+    done: (stored: NostrEvent | undefined) => void,
+  ): void {
+    const accept = () => done(this.store.add(event, relay ? [relay] : []))
+    const known = this.store.peek(event.id)
+    if (known && isSameEvent(known, event)) return accept()
+    const conduct = this.conductOf(relay ?? '')
+    if (this.closed || conduct.backlog >= LARGEST_BACKLOG)
+      return done(undefined)
+    conduct.backlog++
+    this.queue.check(event, relay ?? '', background, valid => {
+      conduct.backlog--
+      conduct[valid ? 'valid' : 'forged']++
+      if (valid) return accept()
+      if (
+        relay &&
+        conduct.forged >= DROP_AFTER &&
+        conduct.forged > conduct.valid
+      ) {
+        this.connection(relay).close()
+      }
+      done(undefined)
+    })
+  }
+}
+
+export async function waitAtMost(
+  ms: number,
+  work: Promise<unknown>[],
+): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined
+  const deadline = new Promise(resolve => (timer = setTimeout(resolve, ms)))
+  await Promise.race([Promise.all(work), deadline])
+  clearTimeout(timer)
+}
