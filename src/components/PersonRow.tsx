@@ -1,0 +1,69 @@
+import type {ReactNode} from 'react'
+import {View} from 'react-native'
+
+import {shortPersonCode} from '#/nostr/codes'
+import {openProfile} from '#/state/navigation'
+import {useProfile} from '#/state/queries/profile'
+import {HAIRLINE, space, themed} from '#/theme'
+
+import {Avatar} from './Avatar'
+import {PersonName} from './PersonName'
+import {Text} from './Text'
+import {Touchable} from './Touchable'
+
+type Props = {
+  pubkey: string
+  /** Opens the profile unless given. */
+  onPress?(): unknown
+  /** Controls at the row's end. */
+  children?: ReactNode
+  testID?: string
+}
+
+export function PersonRow({
+  pubkey,
+  onPress = () => openProfile(pubkey),
+  children,
+  testID,
+}: Props) {
+  const styles = useStyles()
+  const {name} = useProfile(pubkey)
+  return (
+    <View testID={testID} style={styles.row}>
+      <Touchable
+        feedback="fade"
+        onPress={() => onPress()}
+        style={styles.person}>
+        <Avatar pubkey={pubkey} size={42} />
+        <View style={styles.names}>
+          <Text bold size={16} numberOfLines={1}>
+            <PersonName pubkey={pubkey} size={16} />
+          </Text>
+          <Text color="secondary" numberOfLines={1}>
+            {name ? `@${name}` : shortPersonCode(pubkey)}
+          </Text>
+        </View>
+      </Touchable>
+      {children}
+    </View>
+  )
+}
+
+const useStyles = themed(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: HAIRLINE,
+    borderColor: colors.divider,
+  },
+  person: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+  },
+  names: {flex: 1},
+}))

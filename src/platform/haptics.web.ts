@@ -1,0 +1,2 @@
+/** A browser has nothing as light as a phone's tap. */
+export function tapFeedback(): void {}

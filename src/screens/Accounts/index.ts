@@ -1,0 +1,7 @@
+import type {Screens} from '#/lib/routes'
+
+import {ImportScreen} from './ImportScreen'
+
+export const accountScreens: Screens = {
+  KeyImport: {component: ImportScreen, fullScreen: true},
+}

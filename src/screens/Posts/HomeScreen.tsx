@@ -1,0 +1,90 @@
+import {t} from '@lingui/core/macro'
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
+import SquarePen from 'lucide-react-native/icons/square-pen'
+import Users from 'lucide-react-native/icons/users'
+import {useState} from 'react'
+
+import {FloatingButton} from '#/components/FloatingButton'
+import {PostRow} from '#/components/post/PostRow'
+import {Screen} from '#/components/Screen'
+import {Skeleton} from '#/components/States'
+import {Tabs} from '#/components/Tabs'
+import {EventList} from '#/components/TimelineList'
+import type {NostrEvent} from '#/nostr/event'
+import {authorsFeedFilter, globalFeedFilter} from '#/nostr/note'
+import {go} from '#/state/navigation'
+import {useFollows} from '#/state/queries/follows'
+import {useTimeline} from '#/state/queries/timeline'
+import {useSession} from '#/state/session'
+import {requireAccount} from '#/state/signIn'
+
+const renderPost = (event: NostrEvent) => <PostRow event={event} />
+
+function GlobalFeed() {
+  return (
+    <EventList
+      timeline={useTimeline({filters: [globalFeedFilter], cacheAs: 'global'})}
+      renderItem={renderPost}
+      skeletonTestID="feed-skeleton"
+      empty={{
+        icon: MessageSquareText,
+        message: t`まだ投稿がありません`,
+        hint: t`最初の投稿を書いてみましょう。`,
+      }}
+    />
+  )
+}
+
+function FollowingFeed({pubkey}: {pubkey: string}) {
+  const {follows, status} = useFollows(pubkey)
+  const timeline = useTimeline({
+    filters: [authorsFeedFilter([pubkey, ...follows])],
+    cacheAs: 'following',
+  })
+  if (status === 'loading' && timeline.events.length === 0)
+    return <Skeleton testID="feed-skeleton" />
+  return (
+    <EventList
+      timeline={timeline}
+      renderItem={renderPost}
+      skeletonTestID="feed-skeleton"
+      empty={{
+        icon: Users,
+        message:
+          follows.length === 0
+            ? t`フォローしている人がいません`
+            : t`まだ投稿がありません`,
+        hint: t`グローバルや検索で、気になる人を見つけましょう。`,
+      }}
+    />
+  )
+}
+
+export function HomeScreen() {
+  const session = useSession()
+  const {pubkey} = session
+  const [feed, setFeed] = useState<'global' | 'following'>('global')
+  return (
+    <Screen title={t`ホーム`}>
+      <Tabs
+        selected={feed}
+        onSelect={setFeed}
+        items={[
+          {id: 'global', label: t`グローバル`},
+          {id: 'following', label: t`フォロー中`, disabled: !pubkey},
+        ]}
+      />
+      {feed === 'following' && pubkey ? (
+        <FollowingFeed pubkey={pubkey} />
+      ) : (
+        <GlobalFeed />
+      )}
+      <FloatingButton
+        testID="compose-open"
+        icon={SquarePen}
+        label={t`投稿を書く`}
+        onPress={() => requireAccount(session) && go('Compose')}
+      />
+    </Screen>
+  )
+}

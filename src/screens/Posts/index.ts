@@ -1,0 +1,11 @@
+import type {Screens} from '#/lib/routes'
+
+import {ComposeScreen} from './ComposeScreen'
+import {HomeScreen} from './HomeScreen'
+import {PostScreen} from './PostScreen'
+
+export const postScreens: Screens = {
+  Home: {component: HomeScreen},
+  Post: {component: PostScreen},
+  Compose: {component: ComposeScreen, fullScreen: true},
+}

@@ -1,0 +1,7 @@
+import type {Screens} from '#/lib/routes'
+
+import {ProfileScreen} from './ProfileScreen'
+
+export const profileScreens: Screens = {
+  Profile: {component: ProfileScreen},
+}

@@ -1,0 +1,140 @@
+import {t} from '@lingui/core/macro'
+import {useEffect, useRef, useState} from 'react'
+import {
+  Animated,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native'
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller'
+import {useSafeAreaInsets} from 'react-native-safe-area-context'
+
+import {
+  attempt,
+  type CloseSheet,
+  type Sheet,
+  useOverlays,
+} from '#/state/overlays'
+import {COLUMN, radius, space, themed} from '#/theme'
+
+import {SheetContent} from './SheetContent'
+import {ToastHost} from './ToastHost'
+
+/** The one bottom sheet, which menus, prompts and pickers share. */
+export function SheetHost() {
+  const sheet = useOverlays(state => state.sheet)
+  const [closing, setClosing] = useState<Sheet>()
+  const after = useRef<() => unknown>(undefined)
+
+  const close: CloseSheet = action => {
+    after.current = action ?? sheet?.onDismiss
+    setClosing(sheet)
+    useOverlays.setState({sheet: undefined})
+  }
+  // iOS can present nothing else, such as the photo picker, until the sheet has gone.
+  const finish = () => {
+    const action = after.current
+    after.current = undefined
+    if (action) void attempt(action)
+  }
+  useEffect(() => {
+    if (closing && (Platform.OS !== 'ios' || sheet)) finish()
+  })
+
+  const shown = sheet ?? closing
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={shown?.label}
+      visible={!!sheet}
+      onDismiss={finish}
+      onRequestClose={() => close()}>
+      {sheet && <Panel sheet={sheet} close={close} />}
+    </Modal>
+  )
+}
+
+function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
+  const styles = useStyles()
+  const {top, bottom} = useSafeAreaInsets()
+  const [progress] = useState(() => new Animated.Value(0))
+  useEffect(() => {
+    Animated.timing(progress, {
+      toValue: 1,
+      duration: 160,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start()
+  }, [progress])
+  const translateY = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [48, 0],
+  })
+  const tall = sheet.type === 'custom' && sheet.tall
+  const content = <SheetContent sheet={sheet} close={close} />
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, {paddingTop: top + space.xxl}]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, {opacity: progress}]}>
+        <Pressable
+          role="button"
+          aria-label={t`閉じる`}
+          onPress={() => close()}
+          style={styles.fill}
+        />
+      </Animated.View>
+      <Animated.View
+        aria-modal
+        onAccessibilityEscape={() => close()}
+        style={[
+          styles.panel,
+          tall && styles.tall,
+          {paddingBottom: bottom, transform: [{translateY}]},
+        ]}>
+        <View style={styles.grip} />
+        {tall ? (
+          content
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}>
+            {content}
+          </ScrollView>
+        )}
+      </Animated.View>
+      <ToastHost />
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = themed(colors => ({
+  stage: {flex: 1, justifyContent: 'flex-end', alignItems: 'center'},
+  fill: {flex: 1},
+  scrim: {backgroundColor: colors.scrim},
+  panel: {
+    width: '100%',
+    maxWidth: COLUMN,
+    flexShrink: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.background,
+  },
+  tall: {height: 560},
+  grip: {
+    width: 35,
+    height: 5,
+    margin: space.sm,
+    alignSelf: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.divider,
+  },
+  content: {gap: space.md, padding: space.xl, paddingTop: space.md},
+}))
