@@ -6,9 +6,15 @@ import {defineConfig} from '@playwright/test'
 const onPath = (name: string) =>
   spawnSync('which', [name], {encoding: 'utf8'}).stdout.trim()
 
+const suite = process.env.BENCH
+  ? 'bench'
+  : process.env.CORPUS_DIR
+    ? 'corpus'
+    : 'spec'
+
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: process.env.CORPUS_DIR ? '*.corpus.ts' : '*.spec.ts',
+  testMatch: `*.${suite}.ts`,
   globalSetup: './e2e/support/build.ts',
   fullyParallel: true,
   forbidOnly: true,
