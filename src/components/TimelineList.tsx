@@ -59,11 +59,8 @@ export function TimelineList<Item>({
   // At the top, new rows push in; further down, what is being read stays put.
   const [scrolled, setScrolled] = useState(false)
 
-  const revealing = useRef(false)
-  useEffect(() => {
-    if (revealing.current) list.current?.scrollToOffset({offset: 0})
-    revealing.current = false
-  }, [items])
+  // Revealing starts a new list at the top; a scroll there would race with that anchoring.
+  const [reveals, setReveals] = useState(0)
 
   // A page can be all duplicates or all muted, and then the list reports its end no second time.
   const end = useRef({count: 0, pages: 0})
@@ -100,6 +97,7 @@ export function TimelineList<Item>({
   return (
     <View style={styles.fill}>
       <FlashList
+        key={reveals}
         ref={list}
         data={items}
         keyExtractor={keyOf}
@@ -135,7 +133,7 @@ export function TimelineList<Item>({
           label={heldCount > 99 ? t`新着99件以上` : t`新着${heldCount}件`}
           style={styles.pill}
           onPress={() => {
-            revealing.current = true
+            setReveals(reveals + 1)
             setScrolled(false)
             timeline.reveal()
           }}

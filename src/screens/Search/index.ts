@@ -1,3 +1,9 @@
 import type {Screens} from '#/lib/routes'
 
-export const searchScreens: Screens = {}
+import {HashtagScreen} from './HashtagScreen'
+import {SearchScreen} from './SearchScreen'
+
+export const searchScreens: Screens = {
+  Search: {component: SearchScreen},
+  Hashtag: {component: HashtagScreen},
+}
