@@ -23,3 +23,12 @@ export const customEmojiTag = ({shortcode, url}: CustomEmoji): Tag => [
   shortcode,
   url,
 ]
+
+/** The tags for those of these emoji that the text uses. The first of a repeated code wins. */
+export const customEmojiTagsFor = (
+  text: string,
+  emoji: readonly CustomEmoji[],
+): Tag[] =>
+  readCustomEmoji({tags: emoji.map(customEmojiTag)})
+    .filter(({shortcode}) => text.includes(`:${shortcode}:`))
+    .map(customEmojiTag)

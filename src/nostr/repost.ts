@@ -1,0 +1,46 @@
+import {byteLength, parseJson} from '#/lib/text'
+
+import {
+  type NostrEvent,
+  readEvent,
+  referenceOf,
+  tagsNamed,
+  type Template,
+} from './event'
+import {Kind} from './kinds'
+import {readTarget, type Target, targetTags} from './target'
+
+export const REPOST_KINDS = [Kind.Repost, Kind.GenericRepost]
+
+/** Escaped as content, a larger original could pass the 64 KB that relays accept. */
+const LARGEST_EMBED = 30_000
+
+export const isRepost = ({kind}: NostrEvent): boolean =>
+  kind === Kind.Repost || kind === Kind.GenericRepost
+
+export type Repost = {
+  target: Target
+  /** The copy in the content, if it claims to be the target. Unverified: pass it to `pool.admit`. */
+  embedded?: NostrEvent
+}
+
+/** `undefined` for another kind of event, or a repost with no usable target. */
+export function readRepost(event: NostrEvent): Repost | undefined {
+  const target = isRepost(event) ? readTarget(event) : undefined
+  if (!target) return undefined
+  const copy = readEvent(parseJson(event.content))
+  const isTarget =
+    copy &&
+    (target.id ? copy.id === target.id : referenceOf(copy) === target.reference)
+  return {target, embedded: isTarget ? copy : undefined}
+}
+
+export function repostTemplate(target: NostrEvent, relay?: string): Template {
+  const json = JSON.stringify(readEvent(target))
+  const isProtected = tagsNamed(target, '-').length > 0
+  return {
+    kind: target.kind === Kind.Note ? Kind.Repost : Kind.GenericRepost,
+    content: isProtected || byteLength(json) > LARGEST_EMBED ? '' : json,
+    tags: targetTags(target, relay),
+  }
+}

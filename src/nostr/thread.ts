@@ -1,0 +1,154 @@
+import {unique} from '#/lib/collections'
+
+import type {EventPointer} from './codes'
+import {
+  addressOf,
+  isHex32,
+  type NostrEvent,
+  parseAddress,
+  type Reference,
+  referenceOf,
+  type Tag,
+  tagsNamed,
+  tagValue,
+  tagValues,
+} from './event'
+import {Kind} from './kinds'
+
+export const POST_KINDS = [Kind.Note, Kind.Comment]
+
+export const isPost = ({kind}: NostrEvent): boolean =>
+  kind === Kind.Note || kind === Kind.Comment
+
+/** Where a reply stands. An article is named by its address, so its comments outlast edits. */
+export type Thread = {root: EventPointer; parent: EventPointer}
+
+/** Relays refuse events with very many tags, and nobody reads a reply to more people. */
+const MOST_PEOPLE = 100
+
+function pointerOf(tag: Tag | undefined): EventPointer | undefined {
+  const [name = '', reference = '', hint, ...rest] = tag ?? []
+  const address = /^a$/i.test(name) ? parseAddress(reference) : undefined
+  if (!address && !(/^e$/i.test(name) && isHex32(reference))) return undefined
+  return {
+    type: 'event',
+    reference,
+    kind: address?.kind,
+    author: address?.pubkey ?? rest.find(isHex32),
+    hints: hint ? [hint] : [],
+  }
+}
+
+function readComment(event: NostrEvent): Partial<Thread> {
+  const first = (name: string) => pointerOf(tagsNamed(event, name)[0])
+  const root = first('A') ?? first('E')
+  const [byId, byAddress] = [first('e'), first('a')]
+  const k = tagValue(event, 'k')
+  const isAddressed = k === undefined || k === String(byAddress?.kind)
+  return {root, parent: (isAddressed ? byAddress : undefined) ?? byId}
+}
+
+function readNote(event: NostrEvent): Partial<Thread> {
+  const usable = event.tags.filter(
+    tag => (tag[0] === 'e' || tag[0] === 'a') && pointerOf(tag),
+  )
+  const marked = (marker: string) => {
+    const tags = usable.filter(tag => tag[3] === marker)
+    return pointerOf(tags.find(tag => tag[0] === 'a') ?? tags[0])
+  }
+  const [root, parent] = [marked('root'), marked('reply')]
+  if (root || parent) return {root, parent}
+
+  // Old clients marked nothing: the first is the root and the last the parent, quotes aside.
+  const quoted = new Set([
+    ...tagValues(event, 'q'),
+    ...[...event.content.matchAll(/#\[(\d+)\]/g)].map(
+      ([, index]) => event.tags[Number(index)]?.[1],
+    ),
+  ])
+  const unmarked = usable.filter(
+    tag => tag[3] !== 'mention' && !quoted.has(tag[1]),
+  )
+  const ids = unmarked.filter(([name]) => name === 'e')
+  const article = event.content.includes('naddr1')
+    ? undefined
+    : unmarked.find(
+        ([name, a]) => name === 'a' && a?.startsWith(`${Kind.Article}:`),
+      )
+  return {root: pointerOf(article ?? ids[0]), parent: pointerOf(ids.at(-1))}
+}
+
+const threads = new WeakMap<NostrEvent, Thread | undefined>()
+
+/** The root and parent of a note or comment; `undefined` if it answers nothing. */
+export function readThread(event: NostrEvent): Thread | undefined {
+  if (!isPost(event)) return undefined
+  if (!threads.has(event)) {
+    const found = (event.kind === Kind.Note ? readNote : readComment)(event)
+    const root = found.root ?? found.parent
+    threads.set(event, root && {root, parent: found.parent ?? root})
+  }
+  return threads.get(event)
+}
+
+/** What muting the event's thread names: its root, or the event itself if it starts one. */
+export const threadRootOf = (event: NostrEvent): Reference =>
+  readThread(event)?.root.reference ?? referenceOf(event)
+
+/** The kind and tags of an answer: a note to a note, a comment to anything else. */
+export function replyTo(
+  parent: NostrEvent,
+  relay = '',
+): {kind: number; tags: Tag[]} {
+  if (parent.kind !== Kind.Note)
+    return {kind: Kind.Comment, tags: commentTags(parent, relay)}
+  const root = readThread(parent)?.root
+  const people = unique([parent.pubkey, ...tagValues(parent, 'p')])
+  const rootTags = root
+    ? [
+        [
+          isHex32(root.reference) ? 'e' : 'a',
+          root.reference,
+          root.hints[0] ?? '',
+          'root',
+          ...(root.author ? [root.author] : []),
+        ],
+      ]
+    : []
+  return {
+    kind: Kind.Note,
+    tags: [
+      ...rootTags,
+      ['e', parent.id, relay, root ? 'reply' : 'root', parent.pubkey],
+      ...people
+        .filter(isHex32)
+        .slice(0, MOST_PEOPLE)
+        .map(pubkey => ['p', pubkey]),
+    ],
+  }
+}
+
+function commentTags(parent: NostrEvent, relay: string): Tag[] {
+  const address = addressOf(parent)
+  const inherited =
+    parent.kind === Kind.Comment
+      ? parent.tags.filter(([name = '']) => /^[AEIKP]$/.test(name))
+      : []
+  const scope =
+    inherited.length > 0
+      ? inherited
+      : [
+          address
+            ? ['A', address, relay]
+            : ['E', parent.id, relay, parent.pubkey],
+          ['K', String(parent.kind)],
+          ['P', parent.pubkey],
+        ]
+  return [
+    ...scope,
+    ...(address ? [['a', address, relay]] : []),
+    ['e', parent.id, relay, parent.pubkey],
+    ['k', String(parent.kind)],
+    ['p', parent.pubkey],
+  ]
+}
