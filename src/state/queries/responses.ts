@@ -1,0 +1,174 @@
+import {useEffect, useMemo, useState} from 'react'
+
+import {unique} from '#/lib/collections'
+import {addressOf, newestFirst, type NostrEvent} from '#/nostr/event'
+import type {Filter} from '#/nostr/filter'
+import {findDeletions} from '#/nostr/lookups'
+import {reactionOf} from '#/nostr/reaction'
+import {
+  findOwnMarks,
+  findResponses,
+  namesOf,
+  ownMarksKey,
+  sortResponses,
+} from '#/nostr/responses'
+import {type Tally, tallyReactions} from '#/nostr/tally'
+import {fetchAll} from '#/relay/pager'
+
+import {type Mark, REPOST, useWishes, type Wishes} from '../marks'
+import {type Purpose, relaysFor, useReadRelays} from '../relays'
+import {useSession} from '../session'
+import {useLookup, useStored} from './events'
+import {useVisibleEvents} from './timeline'
+
+/** The visible events in the store that tag this one, under any of its names. */
+export function useTagging(event: NostrEvent): NostrEvent[] {
+  const address = addressOf(event)
+  const byId = useStored(event.id, store => store.responsesTo(event.id))
+  const byAddress = useStored(address, store =>
+    store.responsesTo(address ?? ''),
+  )
+  return useVisibleEvents(
+    useMemo(() => unique([...byId, ...byAddress]), [byId, byAddress]),
+  )
+}
+
+const RECHECK_MS = 5 * 60_000
+const checkedAt = new WeakMap<NostrEvent, number>()
+
+/** A deletion does not tag what its target was about, so each response is asked after by id. */
+export function useWithdrawals(
+  events: readonly NostrEvent[],
+  purpose: Purpose,
+): void {
+  const {owner, loader} = useSession()
+  useEffect(() => {
+    const relays = relaysFor(owner, purpose, 'read')
+    const now = Date.now()
+    for (const event of events) {
+      if (now - (checkedAt.get(event) ?? 0) < RECHECK_MS) continue
+      checkedAt.set(event, now)
+      void loader.load(findDeletions, event.id, relays).then(outcome => {
+        if (outcome === 'partial') checkedAt.delete(event)
+      })
+    }
+  }, [owner, loader, purpose, events])
+}
+
+export type Counts = {
+  tally: Tally
+  /** People, each once. */
+  reposts: number
+  replies: number
+  /** What the user has put on the event, confirmed or not. */
+  own: ReadonlySet<Mark>
+  wishes: Wishes
+}
+
+/** An event's reactions, reposts and replies, fetched with those of the other visible rows. */
+export function useCounts(event: NostrEvent, purpose: Purpose): Counts {
+  const session = useSession()
+  const {pubkey, pool} = session
+  const address = addressOf(event)
+  const ownKey = (name?: string) => pubkey && name && ownMarksKey(pubkey, name)
+  useLookup(findResponses, event.id, purpose)
+  useLookup(findResponses, address, purpose)
+  useLookup(findOwnMarks, ownKey(event.id), purpose)
+  useLookup(findOwnMarks, ownKey(address), purpose)
+  const tagging = useTagging(event)
+  useWithdrawals(tagging, purpose)
+  const wishes = useWishes(session, event)
+
+  return useMemo(() => {
+    const {reactions, reposts, replies} = sortResponses(event, tagging, id =>
+      pool.store.peek(id),
+    )
+    const wished = [...wishes].flatMap(([reaction, on]) =>
+      on && pubkey ? [{pubkey, reaction}] : [],
+    )
+    const confirmed = [
+      ...reactions
+        .sort(newestFirst)
+        .map(e => ({pubkey: e.pubkey, reaction: reactionOf(e)})),
+      ...reposts.map(e => ({pubkey: e.pubkey, reaction: REPOST})),
+    ].filter(item => item.pubkey !== pubkey || !wishes.has(item.reaction))
+    const marks = [...wished, ...confirmed]
+    return {
+      tally: tallyReactions(marks.filter(item => item.reaction !== REPOST)),
+      reposts: tallyReactions(marks.filter(item => item.reaction === REPOST))
+        .people.length,
+      replies: replies.length,
+      own: new Set(marks.flatMap(m => (m.pubkey === pubkey ? m.reaction : []))),
+      wishes,
+    }
+  }, [event, tagging, wishes, pubkey, pool])
+}
+
+export type Progress = {
+  status: 'loading' | 'done' | 'failed'
+  retry(): void
+}
+
+/** Fetches everything that matches into the store, past the relays' caps, and follows what is new. */
+export function useFetchAll(filters: Filter[], purpose: Purpose): Progress {
+  const {owner, pool} = useSession()
+  const relays = useReadRelays(owner, purpose)
+  const json = JSON.stringify(filters)
+  const [tries, setTries] = useState(0)
+  const key = `${json} ${tries}`
+  const [ended, setEnded] = useState<{key: string; failed: boolean}>()
+  useEffect(() => {
+    const wanted = JSON.parse(json) as Filter[]
+    const leaving = new AbortController()
+    const {signal} = leaving
+    let unanswered = false
+    void fetchAll(pool, relays, wanted, {signal}).then(({failed}) => {
+      unanswered = failed
+      if (!signal.aborted) setEnded({key, failed})
+    })
+    const stops = [
+      pool.watch(relays, wanted, {}),
+      pool.stateChanged.listen(({state}) => {
+        if (state === 'open' && unanswered) setTries(count => count + 1)
+      }),
+    ]
+    return () => {
+      leaving.abort()
+      for (const stop of stops) stop()
+    }
+  }, [pool, relays, json, key])
+  return {
+    status: ended?.key !== key ? 'loading' : ended.failed ? 'failed' : 'done',
+    retry: () => {
+      pool.wake()
+      setTries(tries + 1)
+    },
+  }
+}
+
+/** As many ids as one filter takes. What is withdrawn is nearly always recent. */
+const WATCHED_FOR_WITHDRAWAL = 200
+
+/** `useCounts` for a detail screen: exact however many there are, and live. */
+export function useExactCounts(
+  event: NostrEvent,
+  purpose: Purpose,
+): Counts & Progress {
+  const {owner, pool} = useSession()
+  const relays = useReadRelays(owner, purpose)
+  const progress = useFetchAll(findResponses(namesOf(event)), purpose)
+  const tagging = useTagging(event)
+  const recent =
+    progress.status === 'done'
+      ? [...tagging]
+          .sort(newestFirst)
+          .slice(0, WATCHED_FOR_WITHDRAWAL)
+          .map(({id}) => id)
+          .join(' ')
+      : ''
+  useEffect(
+    () => pool.watch(relays, findDeletions(recent.split(' ')), {}),
+    [pool, relays, recent],
+  )
+  return {...useCounts(event, purpose), ...progress}
+}
