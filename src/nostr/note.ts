@@ -1,32 +1,81 @@
-import {unique} from '#/lib/collections'
 import {fold} from '#/lib/text'
 
 import {parseContent} from './content'
-import type {Template} from './event'
+import {type CustomEmoji, customEmojiTagsFor} from './customEmoji'
+import {type NostrEvent, type Tag, tagsNamed, type Template} from './event'
 import type {Filter} from './filter'
 import {Kind} from './kinds'
+import {REPOST_KINDS} from './repost'
+import {POST_KINDS, replyTo} from './thread'
 
 export const MAX_NOTE_LENGTH = 10_000
 
-export const globalFeedFilter: Filter = {kinds: [Kind.Note]}
+export const globalFeedFilter: Filter = {kinds: [Kind.Note, Kind.Repost]}
 
 export const authorsFeedFilter = (authors: string[]): Filter => ({
-  kinds: [Kind.Note],
+  kinds: [...POST_KINDS, ...REPOST_KINDS],
   authors,
 })
 
-export function noteTemplate(content: string): Template {
-  const segments = parseContent(content)
-  const people = segments.flatMap(s => (s.type === 'person' ? [s.pubkey] : []))
-  const topics = segments.flatMap(s =>
-    s.type === 'hashtag' ? [fold(s.tag)] : [],
-  )
-  return {
-    kind: Kind.Note,
-    content,
-    tags: [
-      ...unique(people).map(pubkey => ['p', pubkey]),
-      ...unique(topics).map(topic => ['t', topic]),
-    ],
-  }
+/** The `p` and `q` tags for the people and posts that a text cites. They may repeat. */
+export function citationTags(text: string): Tag[] {
+  return parseContent(text).flatMap(segment => {
+    if (segment.type === 'person') return [['p', segment.pubkey]]
+    if (segment.type !== 'event') return []
+    const {reference, hints, author} = segment
+    const quote = ['q', reference, hints[0] ?? '']
+    return author
+      ? [
+          [...quote, author],
+          ['p', author],
+        ]
+      : [quote]
+  })
+}
+
+export type NoteParts = {
+  parent?: NostrEvent
+  /** A relay that has the parent. */
+  parentRelay?: string
+  /** Codes of the quoted events. */
+  quotes?: readonly string[]
+  images?: {urls: readonly string[]; tags: readonly Tag[]}
+  /** Those that the text uses are tagged. */
+  emoji?: readonly CustomEmoji[]
+}
+
+/** A post or reply: the text, then its images, then its quotes, a line for each. */
+export function noteTemplate(
+  text: string,
+  {parent, parentRelay, quotes = [], images, emoji = []}: NoteParts = {},
+): Template {
+  const content = [
+    text,
+    ...(images?.urls ?? []),
+    ...quotes.map(code => `nostr:${code}`),
+  ]
+    .filter(Boolean)
+    .join('\n')
+  const reply = parent && replyTo(parent, parentRelay)
+  const all = [
+    ...(reply?.tags ?? []),
+    ...citationTags(content),
+    ...parseContent(content).flatMap(segment =>
+      segment.type === 'hashtag' ? [['t', fold(segment.tag)]] : [],
+    ),
+    ...customEmojiTagsFor(text, emoji),
+    ...(images?.tags ?? []),
+  ]
+  const seen = new Set<string>()
+  const tags = all.filter(([name, value]) => {
+    const key = `${name} ${value}`
+    return !seen.has(key) && seen.add(key)
+  })
+  return {kind: reply?.kind ?? Kind.Note, content, tags}
+}
+
+/** The author's reason for hiding a post, which may be empty; `undefined` when it is not hidden. */
+export function contentWarningOf(event: NostrEvent): string | undefined {
+  const [tag] = tagsNamed(event, 'content-warning')
+  return tag && (tag[1] ?? '').trim()
 }

@@ -1,7 +1,9 @@
 import {byteLength, parseJson} from '#/lib/text'
 
+import type {EventPointer} from './codes'
 import {
   type NostrEvent,
+  parseAddress,
   readEvent,
   referenceOf,
   tagsNamed,
@@ -20,6 +22,7 @@ export const isRepost = ({kind}: NostrEvent): boolean =>
 
 export type Repost = {
   target: Target
+  pointer: EventPointer
   /** The copy in the content, if it claims to be the target. Unverified: pass it to `pool.admit`. */
   embedded?: NostrEvent
 }
@@ -32,7 +35,16 @@ export function readRepost(event: NostrEvent): Repost | undefined {
   const isTarget =
     copy &&
     (target.id ? copy.id === target.id : referenceOf(copy) === target.reference)
-  return {target, embedded: isTarget ? copy : undefined}
+  const {reference, author} = target
+  const hint = event.tags.find(tag => tag[1] === reference)?.[2]
+  const pointer: EventPointer = {
+    type: 'event',
+    reference,
+    author,
+    kind: parseAddress(reference)?.kind,
+    hints: hint ? [hint] : [],
+  }
+  return {target, pointer, embedded: isTarget ? copy : undefined}
 }
 
 export function repostTemplate(target: NostrEvent, relay?: string): Template {

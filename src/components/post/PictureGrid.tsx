@@ -4,7 +4,7 @@ import {View} from 'react-native'
 
 import {chunk} from '#/lib/collections'
 import type {Picture} from '#/nostr/media'
-import {openLink} from '#/state/navigation'
+import {openLightbox} from '#/state/lightbox'
 import {radius, space, themed} from '#/theme'
 
 import {Touchable} from '../Touchable'
@@ -30,9 +30,10 @@ export function PictureGrid({pictures}: {pictures: readonly Picture[]}) {
           {column.map(({url, alt}) => (
             <Touchable
               key={url}
+              testID="post-picture"
               aria-label={alt || t`画像を開く`}
               feedback="fade"
-              onPress={() => openLink(url)}
+              onPress={() => openLightbox(pictures, pictures.findIndex(p => p.url === url))}
               style={styles.tile}>
               <Image
                 source={url}
