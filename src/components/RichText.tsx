@@ -11,6 +11,32 @@ import {InlineEmoji} from './InlineEmoji'
 import {PersonName} from './PersonName'
 import {type Props as TextProps, Text, TextLink} from './Text'
 
+function Words({segment, size}: {segment: Segment; size: FontSize}) {
+  switch (segment.type) {
+    case 'emoji':
+      return <InlineEmoji {...segment} size={size} />
+    case 'url':
+      return shorten(segment.text)
+    case 'person':
+      return (
+        <>
+          @<PersonName pubkey={segment.pubkey} size={size} />
+        </>
+      )
+    case 'event':
+      return t`［引用］`
+    default:
+      return segment.text
+  }
+}
+
+function follow(segment: Segment): void {
+  if (segment.type === 'url') openLink(segment.text)
+  else if (segment.type === 'hashtag') go('Hashtag', {tag: segment.tag})
+  else if (segment.type === 'person') openProfile(segment.pubkey)
+  else if (segment.type === 'event') openCode(destinationOf(segment).code)
+}
+
 /** One segment, inside a `Text` of this size. */
 export function RichSegment({
   segment,
@@ -19,37 +45,12 @@ export function RichSegment({
   segment: Segment
   size: FontSize
 }) {
-  switch (segment.type) {
-    case 'text':
-      return segment.text
-    case 'emoji':
-      return <InlineEmoji {...segment} size={size} />
-    case 'url':
-      return (
-        <TextLink onPress={() => openLink(segment.text)}>
-          {shorten(segment.text)}
-        </TextLink>
-      )
-    case 'hashtag':
-      return (
-        <TextLink onPress={() => go('Hashtag', {tag: segment.tag})}>
-          {segment.text}
-        </TextLink>
-      )
-    case 'person':
-      return (
-        <TextLink onPress={() => openProfile(segment.pubkey)}>
-          @<PersonName pubkey={segment.pubkey} size={size} />
-        </TextLink>
-      )
-    case 'event':
-      return (
-        <TextLink
-          onPress={() =>
-            openCode(destinationOf(segment).code)
-          }>{t`［引用］`}</TextLink>
-      )
-  }
+  const words = <Words segment={segment} size={size} />
+  return segment.type === 'text' || segment.type === 'emoji' ? (
+    words
+  ) : (
+    <TextLink onPress={() => follow(segment)}>{words}</TextLink>
+  )
 }
 
 /** The host always shows whole, so that a long one cannot pass for another. */
@@ -63,13 +64,20 @@ function shorten(url: string): string {
 export function RichText({
   segments,
   size = 16,
+  inert,
   ...props
-}: TextProps & {segments: readonly Segment[]}) {
+}: TextProps & {
+  segments: readonly Segment[]
+  /** Nothing in it can be tapped, for an excerpt inside a button. */
+  inert?: boolean
+}) {
   return (
     <Text size={size} leading="post" {...props}>
       {segments.map((segment, i) =>
         segment.type === 'text' ? (
           segment.text
+        ) : inert ? (
+          <Words key={i} segment={segment} size={size} />
         ) : (
           <RichSegment key={i} segment={segment} size={size} />
         ),

@@ -34,7 +34,10 @@ export function descendantsOf(
   for (const name of names) {
     for (const reply of tagging(name)) {
       const thread = readThread(reply)
-      if (thread?.parent.reference === name || thread?.root.reference === name) {
+      if (
+        thread?.parent.reference === name ||
+        thread?.root.reference === name
+      ) {
         found.add(reply)
         names.add(reply.id)
       }
@@ -68,7 +71,7 @@ export function arrangeReplies(
     else stack.push(reply)
   }
   const placed: PlacedReply[] = []
-  for (let reply; (reply = stack.pop()); ) {
+  for (let reply; (reply = stack.pop());) {
     placed.push({
       event: reply,
       continues: parentOf(reply) === placed.at(-1)?.event.id,

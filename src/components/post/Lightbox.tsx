@@ -45,7 +45,12 @@ export function Lightbox() {
           onClose={closeLightbox}
         />
         <View style={[styles.bar, styles.apart, {top: top + space.sm}]}>
-          <IconButton {...look} icon={X} label={t`閉じる`} onPress={closeLightbox} />
+          <IconButton
+            {...look}
+            icon={X}
+            label={t`閉じる`}
+            onPress={closeLightbox}
+          />
           <IconButton
             {...look}
             icon={ExternalLink}

@@ -33,7 +33,12 @@ export function PictureGrid({pictures}: {pictures: readonly Picture[]}) {
               testID="post-picture"
               aria-label={alt || t`画像を開く`}
               feedback="fade"
-              onPress={() => openLightbox(pictures, pictures.findIndex(p => p.url === url))}
+              onPress={() =>
+                openLightbox(
+                  pictures,
+                  pictures.findIndex(p => p.url === url),
+                )
+              }
               style={styles.tile}>
               <Image
                 source={url}

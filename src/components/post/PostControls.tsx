@@ -44,7 +44,14 @@ type ControlProps = {
   children: ReactNode
 }
 
-function Control({label, count, color, busy, children, ...props}: ControlProps) {
+function Control({
+  label,
+  count,
+  color,
+  busy,
+  children,
+  ...props
+}: ControlProps) {
   return (
     <Touchable
       {...props}

@@ -46,7 +46,11 @@ function ReplyNote({parent}: {parent: EventPointer}) {
   return (
     <Note icon={Reply}>
       {!!author && <PersonName pubkey={author} size={12} />}
-      {!author ? t`返信` : toArticle ? t`さんの記事へのコメント` : t`さんへの返信`}
+      {!author
+        ? t`返信`
+        : toArticle
+          ? t`さんの記事へのコメント`
+          : t`さんへの返信`}
     </Note>
   )
 }

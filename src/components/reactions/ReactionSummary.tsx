@@ -27,14 +27,17 @@ const PEOPLE_INLINE = 5
 function useChipFilter(tally: Tally, first?: Reaction) {
   const [chosen, onSelect] = useState(first)
   const selected = tally.counts.find(c => c.reaction === chosen)?.reaction
-  return {people: reactorsOf(tally, selected), chips: {tally, selected, onSelect}}
+  return {
+    people: reactorsOf(tally, selected),
+    chips: {tally, selected, onSelect},
+  }
 }
 
 type Props = {
   event: NostrEvent
   purpose?: Purpose
-  /** How many people show before the button that lists them all. */
-  peopleInline?: number
+  /** Only the chips, which open the list of people; for a screen with controls of its own. */
+  compact?: boolean
 }
 
 function Everyone({
@@ -59,11 +62,7 @@ function Everyone({
 }
 
 /** Who reacted and with what, across edits, with a button to react. It brings its own gutter. */
-export function ReactionSummary({
-  event,
-  purpose = 'feed',
-  peopleInline = PEOPLE_INLINE,
-}: Props) {
+export function ReactionSummary({event, purpose = 'feed', compact}: Props) {
   const {react} = markActions(useSession(), event, purpose)
   const {tally, own, status, retry} = useExactCounts(event, purpose)
   const {people, chips} = useChipFilter(tally)
@@ -74,20 +73,27 @@ export function ReactionSummary({
     failed: t`リレーから応答がないため、集計できていません。`,
     done: total === 0 ? t`まだリアクションはありません。` : undefined,
   }[status]
-  const showEveryone = () =>
+  const showEveryone = (first?: Reaction) =>
     showSheet({
       type: 'custom',
       tall: true,
       label: t`リアクションした人`,
       render: close => (
-        <Everyone
-          event={event}
-          purpose={purpose}
-          first={chips.selected}
-          close={close}
-        />
+        <Everyone event={event} purpose={purpose} first={first} close={close} />
       ),
     })
+  if (compact) {
+    return total === 0 ? null : (
+      <View testID="reaction-summary" style={styles.inset}>
+        <ReactionChips tally={tally} onSelect={showEveryone} />
+        {!!note && (
+          <Text color="secondary" style={styles.summary}>
+            {note}
+          </Text>
+        )}
+      </View>
+    )
+  }
   return (
     <View testID="reaction-summary" style={styles.summary}>
       <View style={styles.inset}>
@@ -111,15 +117,15 @@ export function ReactionSummary({
       {status === 'failed' && (
         <Button look="ghost" size="small" label={t`再試行`} onPress={retry} />
       )}
-      {people.slice(0, peopleInline).map(person => (
+      {people.slice(0, PEOPLE_INLINE).map(person => (
         <ReactorRow key={person.pubkey} {...person} />
       ))}
-      {listed > peopleInline && (
+      {listed > PEOPLE_INLINE && (
         <Button
           look="ghost"
           size="small"
           label={t`${listed}人をすべて表示`}
-          onPress={showEveryone}
+          onPress={() => showEveryone(chips.selected)}
         />
       )}
     </View>

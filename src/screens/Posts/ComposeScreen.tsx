@@ -1,54 +1,74 @@
 import {t} from '@lingui/core/macro'
-import {useState} from 'react'
+import KeyRound from 'lucide-react-native/icons/key-round'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import {useEffect, useState} from 'react'
 
 import {Button} from '#/components/Button'
-import {Callout} from '#/components/Callout'
-import {Input} from '#/components/Field'
-import {Screen, ScrollBody} from '#/components/Screen'
-import {useAction} from '#/components/useAction'
-import {useLeaveGuard} from '#/components/useLeaveGuard'
-import {characterCount} from '#/lib/text'
-import {MAX_NOTE_LENGTH, noteTemplate} from '#/nostr/note'
-import {publish} from '#/state/publish'
+import {Screen} from '#/components/Screen'
+import {BadLinkState, EmptyState} from '#/components/States'
+import type {ScreenProps} from '#/lib/routes'
+import {readEventCode} from '#/nostr/codes'
 import {useSession} from '#/state/session'
+import {promptSignIn} from '#/state/signIn'
+import {loadUnsent} from '#/state/unsent'
 
-export function ComposeScreen() {
+import {Composer, withQuote} from './Composer'
+import {type Draft, draftSchema, EMPTY_DRAFT} from './useUnsent'
+
+/** Opens the composer on what was left unsent. A quote joins that, so quotes can be gathered. */
+export function ComposeScreen({route: {params}}: ScreenProps<'Compose'>) {
   const session = useSession()
-  const [text, setText] = useState('')
-  const content = text.trim()
-  const tooLong = characterCount(content) > MAX_NOTE_LENGTH
-  const leave = useLeaveGuard(content !== '')
-  const send = useAction(async () => {
-    await publish(session, noteTemplate(content))
-    leave()
-  })
-  const error = tooLong ? t`10,000文字を超えています。` : send.error
-  return (
-    <Screen
-      title={t`新しい投稿`}
-      actions={
+  const replyTo = readEventCode(params?.replyTo ?? '')
+  const name = replyTo?.reference ?? 'new'
+  const title = replyTo ? t`返信` : t`新しい投稿`
+  const [saved, setSaved] = useState<Draft | 'loading' | 'unreadable'>(
+    'loading',
+  )
+  useEffect(() => {
+    if (saved !== 'loading') return
+    loadUnsent(session, name, draftSchema).then(
+      draft => setSaved(draft ?? EMPTY_DRAFT),
+      () => setSaved('unreadable'),
+    )
+  }, [session, name, saved])
+
+  function obstacle() {
+    if (!session.pubkey) {
+      return (
+        <EmptyState
+          icon={KeyRound}
+          message={t`投稿には鍵が必要です`}
+          action={{label: t`サインイン`, onPress: promptSignIn}}
+        />
+      )
+    }
+    if (params?.replyTo && !replyTo) return <BadLinkState />
+    if (saved !== 'unreadable') return undefined
+    return (
+      <EmptyState
+        icon={TriangleAlert}
+        message={t`書きかけの投稿を開けません`}
+        hint={t`内容は消していません。秘密鍵を読み出せないときは、アカウント画面からもう一度インポートしてください。`}
+        action={{label: t`再試行`, onPress: () => setSaved('loading')}}>
         <Button
-          testID="compose-send"
+          look="ghost"
           size="small"
-          label={t`投稿`}
-          disabled={!content || tooLong}
-          busy={send.busy}
-          onPress={send.run}
+          label={t`破棄して新しく書く`}
+          onPress={() => setSaved(EMPTY_DRAFT)}
         />
-      }>
-      <ScrollBody padded>
-        {!!error && <Callout tone="error" text={error} />}
-        <Input
-          testID="compose-text"
-          label={t`本文`}
-          placeholder={t`いまどうしてる？`}
-          size={20}
-          multiline
-          autoFocus
-          onChangeText={setText}
-          style={{minHeight: 240}}
-        />
-      </ScrollBody>
-    </Screen>
+      </EmptyState>
+    )
+  }
+
+  const inTheWay = obstacle()
+  if (inTheWay || typeof saved === 'string')
+    return <Screen title={title}>{inTheWay}</Screen>
+  return (
+    <Composer
+      title={title}
+      name={name}
+      replyTo={replyTo}
+      initial={{...saved, quotes: withQuote(saved.quotes, params?.quote)}}
+    />
   )
 }

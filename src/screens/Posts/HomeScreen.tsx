@@ -18,13 +18,24 @@ import {useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
 
+import {PendingPosts} from './PendingPosts'
+
 const renderPost = (event: NostrEvent) => <PostRow event={event} />
+
+function Notices() {
+  return (
+    <>
+      <PendingPosts />
+    </>
+  )
+}
 
 function GlobalFeed() {
   return (
     <EventList
       timeline={useTimeline({filters: [globalFeedFilter], cacheAs: 'global'})}
       renderItem={renderPost}
+      header={<Notices />}
       skeletonTestID="feed-skeleton"
       empty={{
         icon: MessageSquareText,
@@ -47,6 +58,7 @@ function FollowingFeed({pubkey}: {pubkey: string}) {
     <EventList
       timeline={timeline}
       renderItem={renderPost}
+      header={<Notices />}
       skeletonTestID="feed-skeleton"
       empty={{
         icon: Users,

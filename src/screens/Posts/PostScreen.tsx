@@ -1,47 +1,47 @@
 import {t} from '@lingui/core/macro'
-import {View} from 'react-native'
+import VolumeX from 'lucide-react-native/icons/volume-x'
 
-import {PersonRow} from '#/components/PersonRow'
-import {PostBody} from '#/components/post/PostBody'
-import {Divider, Section} from '#/components/Row'
-import {Screen, ScrollBody} from '#/components/Screen'
-import {AbsentState, BadLinkState} from '#/components/States'
-import {Text} from '#/components/Text'
+import {useShown} from '#/components/post/EventCard'
+import {HintButtons} from '#/components/post/HintButtons'
+import {Screen} from '#/components/Screen'
+import {AbsentState, BadLinkState, EmptyState} from '#/components/States'
 import type {ScreenProps} from '#/lib/routes'
-import {formatDateTime} from '#/locale/dates'
-import {readEventCode} from '#/nostr/codes'
-import type {NostrEvent} from '#/nostr/event'
-import {useEvent, useSeenOn} from '#/state/queries/events'
-import {space} from '#/theme'
+import {type EventPointer, readEventCode} from '#/nostr/codes'
+import {referenceOf} from '#/nostr/event'
+import {isRepost, readRepost} from '#/nostr/repost'
+import {go} from '#/state/navigation'
 
-function PostDetail({event}: {event: NostrEvent}) {
-  const relays = useSeenOn(event.id)
+import {Thread} from './Thread'
+
+function Opened({pointer, reposted}: {pointer: EventPointer; reposted?: true}) {
+  const shown = useShown(pointer)
+  const {event, status} = shown
+  // A link to a repost opens what was reposted.
+  const original = event && isRepost(event) && readRepost(event)?.pointer
+  if (original && !reposted) return <Opened pointer={original} reposted />
+  if (event) return <Thread key={referenceOf(event)} event={event} />
+  if (status === 'hidden') {
+    return (
+      <EmptyState
+        icon={VolumeX}
+        message={t`この投稿は表示していません`}
+        hint={t`ミュート中のユーザーやスレッド、NGワードに当てはまるか、表示できる期間の外です。`}
+        action={{label: t`ミュートの設定を開く`, onPress: () => go('Settings')}}
+      />
+    )
+  }
   return (
-    <ScrollBody>
-      <PersonRow pubkey={event.pubkey} />
-      <View style={{gap: space.md, padding: space.lg}}>
-        <PostBody event={event} size={20} full />
-        <Text color="secondary">{formatDateTime(event.created_at)}</Text>
-      </View>
-      <Divider />
-      <Section title={t`この投稿を届けたリレー`}>
-        {relays.map(relay => (
-          <Text key={relay} testID="seen-on" selectable color="secondary">
-            {relay}
-          </Text>
-        ))}
-      </Section>
-    </ScrollBody>
+    <AbsentState query={{...shown, status}}>
+      <HintButtons pointer={pointer} />
+    </AbsentState>
   )
 }
 
 export function PostScreen({route}: ScreenProps<'Post'>) {
   const pointer = readEventCode(route.params.code)
-  const query = useEvent(pointer?.reference)
-  const absent = pointer ? <AbsentState query={query} /> : <BadLinkState />
   return (
     <Screen title={t`投稿`}>
-      {query.event ? <PostDetail event={query.event} /> : absent}
+      {pointer ? <Opened pointer={pointer} /> : <BadLinkState />}
     </Screen>
   )
 }

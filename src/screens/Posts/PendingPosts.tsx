@@ -1,0 +1,126 @@
+import {t} from '@lingui/core/macro'
+import {useEffect} from 'react'
+import {View} from 'react-native'
+
+import {Button} from '#/components/Button'
+import {familyName} from '#/components/post/familyName'
+import {RichText} from '#/components/RichText'
+import {Text} from '#/components/Text'
+import {useAction} from '#/components/useAction'
+import {parseContent} from '#/nostr/content'
+import {newestFirst, type NostrEvent} from '#/nostr/event'
+import {isMessage, titleOf} from '#/nostr/family'
+import {isPost} from '#/nostr/thread'
+import {useClock} from '#/state/clock'
+import {attempt, confirm} from '#/state/overlays'
+import {type Pending, pendingTable, resend} from '#/state/publish'
+import {useSeenOn} from '#/state/queries/events'
+import {useSession} from '#/state/session'
+import {HAIRLINE, space, themed} from '#/theme'
+
+const MOST_SHOWN = 3
+/** Past a relay's time to answer: the app was closed before the try ended. */
+const ABANDONED_AFTER = 15
+
+const isStuck = ({event, failure}: Pending, now: number) =>
+  failure !== undefined || now - event.created_at > ABANDONED_AFTER
+
+function PendingRow({pending, stuck}: {pending: Pending; stuck: boolean}) {
+  const styles = useStyles()
+  const session = useSession()
+  const {event} = pending
+  const name = familyName(event)
+  const retry = useAction(() => resend(session, pending))
+
+  // A relay that serves the event has it, even if its OK was lost.
+  const arrived = useSeenOn(event.id).length > 0
+  useEffect(() => {
+    if (arrived) pendingTable.remove(event.pubkey, event.id).catch(() => {})
+  }, [arrived, event])
+  if (arrived) return null
+
+  async function discard() {
+    const agreed = await confirm({
+      title: t`未送信の${name}を破棄しますか？`,
+      body: t`この端末から消え、元に戻せません。`,
+      label: t`破棄`,
+      destructive: true,
+    })
+    if (agreed) await pendingTable.remove(event.pubkey, event.id)
+  }
+  const text = isMessage(event) ? event.content : titleOf(event)
+  return (
+    <View testID="pending-post" style={styles.row}>
+      <Text bold color={stuck ? 'negative' : 'secondary'}>
+        {stuck ? t`未送信の${name}` : t`送信しています…`}
+      </Text>
+      {!!text && (
+        <RichText segments={parseContent(text, event.tags)} numberOfLines={4} />
+      )}
+      {stuck && (
+        <>
+          <Text color="secondary">
+            {retry.error ?? pending.failure ?? t`送信が中断されました`}
+          </Text>
+          <View style={styles.actions}>
+            <Button
+              size="small"
+              label={t`再試行`}
+              description={t`${name}を再送信`}
+              busy={retry.busy}
+              onPress={retry.run}
+            />
+            <Button
+              look="ghost"
+              size="small"
+              label={t`破棄`}
+              onPress={() => attempt(discard)}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  )
+}
+
+/** What no relay has accepted: posts from the start, anything else once it has failed. */
+export function PendingPosts({only}: {only?(event: NostrEvent): boolean}) {
+  const all = pendingTable.useAll(useSession().owner)
+  const stuckIds = useClock(now =>
+    all.flatMap(row => (isStuck(row, now) ? row.event.id : [])).join(),
+  )
+  const rows = all
+    .filter(({event}) => isPost(event) || stuckIds.includes(event.id))
+    .filter(({event}) => only?.(event) ?? true)
+    .sort((a, b) => newestFirst(a.event, b.event))
+  const others = rows.length - MOST_SHOWN
+  const styles = useStyles()
+  return (
+    <>
+      {rows.slice(0, MOST_SHOWN).map(row => (
+        <PendingRow
+          key={row.event.id}
+          pending={row}
+          stuck={stuckIds.includes(row.event.id)}
+        />
+      ))}
+      {others > 0 && (
+        <Text color="secondary" style={styles.row}>
+          {t`ほかに未送信が${others}件あります。上のものを送信するか破棄すると表示されます。`}
+        </Text>
+      )}
+    </>
+  )
+}
+
+const useStyles = themed(colors => ({
+  row: {
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: HAIRLINE,
+    borderColor: colors.divider,
+    backgroundColor: colors.raised,
+  },
+  actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
+}))
