@@ -12,10 +12,12 @@ export type Segment = {text: string} & (
 )
 
 const START =
-  /https?:\/\/|(?:nostr:)?n(?:pub|ote)1[02-9ac-hj-np-z]{58}|(?:nostr:)?n(?:profile|event|addr)1[02-9ac-hj-np-z]{6,}|#\[\d{1,4}\]|[#＃][\p{L}\p{M}\p{N}_・]+|:[\w-]{1,100}:/giu
+  /https?:\/\/(?=[\p{L}\p{N}[])|(?:nostr:)?n(?:pub|ote)1[02-9ac-hj-np-z]{58}|(?:nostr:)?n(?:profile|event|addr)1[02-9ac-hj-np-z]{6,}|#\[\d{1,4}\]|[#＃][\p{L}\p{M}\p{N}_]+(?:・[\p{L}\p{M}\p{N}_]+)*|:[\w-]{1,100}:/giu
 
 const OPENERS = '([（「『【〔〈《［｛'
 const CLOSERS = ')]）」』】〕〉》］｝'
+/** Also keeps text made of unclosed brackets from being scanned again and again. */
+const DEEPEST_BRACKETS = 3
 const ENDS_URL = /[\s<>"`、。，．！？…“”\p{Extended_Pictographic}]/u
 
 /** Where a URL ends: at a space, Japanese punctuation or a bracket that it did not pair. */
@@ -34,6 +36,7 @@ function endOfUrl(text: string, start: number): number {
       /\.[a-z]{2,}(:\d+)?$/i.test(text.slice(Math.max(start, end - 32), end))
     )
       break
+    if (open.length > DEEPEST_BRACKETS) break
     if (OPENERS.includes(char))
       open.push({bracket: OPENERS.indexOf(char), at: end})
     else if (CLOSERS.includes(char)) {
@@ -76,17 +79,16 @@ export function parseContent(
       return pointer && {...pointer, text}
     }
     if (text[0] === '#' || text[0] === '＃') {
-      const tag = text.slice(1).replace(/^・.*|・+$/, '')
+      const tag = text.slice(1)
       if (/[\w&/]/.test(before) || /^\p{M}|^\p{N}*$/u.test(tag))
         return undefined
-      return {type: 'hashtag', tag, text: text.slice(0, tag.length + 1)}
+      return {type: 'hashtag', tag, text}
     }
     if (text.endsWith('//')) {
       const end = endOfUrl(content, at + text.length)
-      const hasHost = /[^/?#]/.test(
-        content.slice(at + text.length, end).charAt(0),
-      )
-      return hasHost ? {type: 'url', text: content.slice(at, end)} : undefined
+      return end > at + text.length
+        ? {type: 'url', text: content.slice(at, end)}
+        : undefined
     }
     const pointer = readCode(text)
     return pointer && {...pointer, text}

@@ -113,7 +113,10 @@ export class RelayPool {
     return {events: [...events], complete: [...complete]}
   }
 
-  /** Follows new events until stopped. After a reconnection it asks for what it missed. */
+  /**
+   * Follows new events until stopped, and after a reconnection asks for what it missed.
+   * A filter with `limit: 0` gets whatever reaches the relay from now on, however it is dated.
+   */
   watch(
     relays: readonly string[],
     filters: readonly Filter[],
@@ -133,7 +136,9 @@ export class RelayPool {
           filters: () =>
             request.map(filter => ({
               ...filter,
-              since: Math.max(filter.since ?? 0, heard - LIVE_OVERLAP),
+              ...(filter.limit !== 0 && {
+                since: Math.max(filter.since ?? 0, heard - LIVE_OVERLAP),
+              }),
             })),
           onEvent: event => {
             if (!matches(event)) return

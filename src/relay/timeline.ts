@@ -103,7 +103,7 @@ export class Timeline {
     }
     const stop = this.pool.watch(relays, filters, {
       background: arrivals !== 'show',
-      onEvent: event => this.place(event, this.shouldHold(event)),
+      onEvent: event => this.place(event, this.wouldJump(event.created_at)),
     })
     return () => {
       this.restedAt =
@@ -149,8 +149,10 @@ export class Timeline {
     this.held.clear()
     const pager: Pager = new Pager(this.pool, relays, filters, {
       pageSize: pageSize ?? (whole ? Infinity : undefined),
+      // A page's event in the same second as the top row is part of the page, not news.
       onEvent: event =>
-        pager === this.pager && this.place(event, this.shouldHold(event)),
+        pager === this.pager &&
+        this.place(event, this.wouldJump(event.created_at - 1)),
       onProgress: () => {
         if (pager !== this.pager) return
         // What the relays did not send again is gone, or is on a later page.
@@ -181,14 +183,15 @@ export class Timeline {
     this.update()
   }
 
-  private shouldHold(event: NostrEvent): boolean {
+  /** Whether an event of this date would land above a list that is being read. */
+  private wouldJump(date: number): boolean {
     const top = this.state.events[0]
     const settled = this.phase === 'idle' || this.phase === 'older'
     return (
       this.options.arrivals !== 'show' &&
       settled &&
       !!top &&
-      event.created_at >= top.created_at
+      date >= top.created_at
     )
   }
 

@@ -2,13 +2,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister'
 import {QueryClient} from '@tanstack/react-query'
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client'
 import {z} from 'zod'
 
 import {isDefined} from '#/lib/collections'
-import {byteLength} from '#/lib/text'
+import {byteLength, parseJson} from '#/lib/text'
 import type {NostrEvent, Reference} from '#/nostr/event'
 import {profileAddress} from '#/nostr/profile'
 import type {EventStore} from '#/relay/eventStore'
@@ -61,6 +62,7 @@ export class Cache {
       storage: AsyncStorage,
       key: cacheKey(owner),
       throttleTime: 0,
+      deserialize: text => parseJson(text) as PersistedClient,
     })
     for (const key of [LISTS, SNAPSHOT]) {
       this.queries.setQueryDefaults([key], {
@@ -104,6 +106,7 @@ export class Cache {
   }
 
   async save(): Promise<void> {
+    if (this.closed) return
     clearTimeout(this.timer)
     this.timer = undefined
     const {queries: queryClient, persister} = this
@@ -128,8 +131,9 @@ export class Cache {
 
   /** Writes what is waiting, and nothing after that. */
   async close(): Promise<void> {
+    const saved = this.timer && this.save()
     this.closed = true
-    if (this.timer) await this.save()
+    await saved
     this.queries.clear()
   }
 

@@ -43,7 +43,7 @@ export async function loadEvent(
 }
 
 /** Runs `load`, and again when a relay connects for as long as none has answered it. */
-function loadUntilAnswered(
+export function loadUntilAnswered(
   {pool}: Session,
   load: () => Promise<Outcome>,
   onEnd?: (outcome: Outcome) => void,

@@ -13,6 +13,12 @@ export const cacheKey = (owner: string): string => `${CACHES}${owner}/`
 /** The text of every record, by `owner/name/id`, so that reading never waits. */
 export const useRows = create<Record<string, string>>(() => ({}))
 
+/** Removed accounts. Work still in flight must not write their rows back. */
+const erased = new Set<string>()
+
+/** For a key that is added again after its removal. */
+export const allowRowsOf = (owner: string): void => void erased.delete(owner)
+
 function remember(key: string, text: string | null): void {
   const {[key]: _, ...others} = useRows.getState()
   useRows.setState(text === null ? others : {...others, [key]: text}, true)
@@ -51,6 +57,7 @@ export function changeRow(
   change: (text: string | null) => string | null,
 ): Promise<void> {
   return withLock('records', async () => {
+    if (erased.has(key.slice(0, key.indexOf('/')))) return
     const before = await AsyncStorage.getItem(RECORDS + key)
     const after = change(before)
     if (after !== before) {
@@ -65,6 +72,7 @@ export function changeRow(
 
 /** Erases every record and the cache of one account. */
 export function eraseRowsOf(owner: string): Promise<void> {
+  erased.add(owner)
   return withLock('records', async () => {
     for (const prefix of [RECORDS, CACHES, UNREADABLE]) {
       await AsyncStorage.multiRemove(await keysUnder(`${prefix}${owner}/`))
