@@ -1,3 +1,7 @@
 import type {Screens} from '#/lib/routes'
 
-export const readerScreens: Screens = {}
+import {TableScreen} from './TableScreen'
+
+export const readerScreens: Screens = {
+  ArticleTable: {component: TableScreen, fullScreen: true, wide: true},
+}

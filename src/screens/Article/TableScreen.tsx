@@ -1,0 +1,81 @@
+import {t} from '@lingui/core/macro'
+import Copy from 'lucide-react-native/icons/copy'
+import Table from 'lucide-react-native/icons/table-2'
+import {useEffect, useMemo} from 'react'
+import {View} from 'react-native'
+import {useSafeAreaInsets} from 'react-native-safe-area-context'
+
+import {IconButton} from '#/components/Button'
+import {ReadingContext} from '#/components/markdown/context'
+import {usePreviewed} from '#/components/markdown/previewed'
+import {offerCopy} from '#/components/markdown/table/copyTable'
+import {TableViewer} from '#/components/markdown/table/TableViewer'
+import {Screen} from '#/components/Screen'
+import {AbsentState, EmptyState} from '#/components/States'
+import {readOutline} from '#/lib/markdown/blocks'
+import type {ScreenProps} from '#/lib/routes'
+import {readEventCode} from '#/nostr/codes'
+import {openLink} from '#/state/navigation'
+import {showToast} from '#/state/overlays'
+import {useEvent} from '#/state/queries/events'
+import {space} from '#/theme'
+
+const follow = (href: string) =>
+  href.startsWith('#')
+    ? showToast(t`見出しへのリンクは、記事に戻ると開けます。`)
+    : openLink(href)
+
+export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
+  const {number, code} = route.params
+  const query = useEvent(readEventCode(code ?? '')?.reference, 'article')
+  const previewed = usePreviewed()
+  const body = code ? query.event?.content : previewed.body
+  const tags = code ? query.event?.tags : previewed.tags
+  const {table, reading} = useMemo(() => {
+    const {blocks, env} = readOutline(body ?? '')
+    const tables = blocks.filter(block => block.type === 'table')
+    return {
+      table: tables[Number(number) - 1]?.table,
+      reading: {scope: {env, tags: tags ?? []}, follow},
+    }
+  }, [body, tags, number])
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm)
+
+  // The table reaches the edges, where a swipe would go back.
+  useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation])
+
+  if (!table) {
+    return (
+      <Screen title={t`表`}>
+        {code && !query.event ? (
+          <AbsentState query={query} />
+        ) : (
+          <EmptyState
+            icon={Table}
+            message={t`この表は見つかりませんでした`}
+            hint={t`記事からもう一度開いてください。`}
+          />
+        )}
+      </Screen>
+    )
+  }
+  const rows = table.lines.length - 1
+  const columns = table.alignments.length
+  return (
+    <Screen
+      title={t`表（${rows}行×${columns}列）`}
+      actions={
+        <IconButton
+          icon={Copy}
+          label={t`表をコピー`}
+          onPress={() => offerCopy(table, reading.scope)}
+        />
+      }>
+      <View style={{flex: 1, padding: space.sm, paddingBottom}}>
+        <ReadingContext value={reading}>
+          <TableViewer table={table} />
+        </ReadingContext>
+      </View>
+    </Screen>
+  )
+}
