@@ -1,3 +1,4 @@
+import {Lightbox} from '#/components/post/Lightbox'
 import {useOverlays} from '#/state/overlays'
 
 import {SheetHost} from './SheetHost'
@@ -8,6 +9,7 @@ export function Overlays() {
   const covered = useOverlays(state => !!state.sheet)
   return (
     <>
+      <Lightbox />
       <SheetHost />
       {!covered && <ToastHost />}
     </>
