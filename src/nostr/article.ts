@@ -2,10 +2,8 @@ import {unique} from '#/lib/collections'
 import {fold} from '#/lib/text'
 import {webUrl} from '#/lib/url'
 
-import {parseContent} from './content'
 import {
   type NostrEvent,
-  referenceOf,
   stampAfter,
   type Tag,
   tagValue,
@@ -14,6 +12,7 @@ import {
 } from './event'
 import type {Filter} from './filter'
 import {Kind} from './kinds'
+import {citationTags} from './note'
 
 export {MAX_BODY_BYTES} from '#/lib/markdown/limits'
 
@@ -68,22 +67,6 @@ export function readArticle(event: Version): Article {
   }
 }
 
-/** The `p` and `q` tags for the people and posts that a body cites. */
-function citations(body: string): Tag[] {
-  return parseContent(body).flatMap(segment => {
-    if (segment.type === 'person') return [['p', segment.pubkey]]
-    if (segment.type !== 'event') return []
-    const {reference, hints, author} = segment
-    const quote = ['q', reference, hints[0] ?? '']
-    return author
-      ? [
-          [...quote, author],
-          ['p', author],
-        ]
-      : [quote]
-  })
-}
-
 const REWRITTEN = ['d', 'title', 'summary', 'image', 'published_at', 't']
 const identity = (tag: Tag) => `${tag[0]} ${tag[1]}`
 
@@ -93,12 +76,12 @@ export function articleTemplate(
   {d, now, previous}: {d: string; now: number; previous?: NostrEvent},
 ): Template & {created_at: number} {
   const before = previous && readArticle(previous)
-  const citedBefore = new Set(citations(before?.body ?? '').map(identity))
+  const citedBefore = new Set(citationTags(before?.body ?? '').map(identity))
   const kept = (previous?.tags ?? []).filter(
     tag => !REWRITTEN.includes(tag[0] ?? '') && !citedBefore.has(identity(tag)),
   )
   const present = new Set(kept.map(identity))
-  const cited = citations(fields.body).filter(
+  const cited = citationTags(fields.body).filter(
     tag => !present.has(identity(tag)) && present.add(identity(tag)),
   )
   const oldMarks = normalizeTopics(previous ? tagValues(previous, 't') : [])
@@ -147,28 +130,3 @@ export function articlesFilter({
 
 /** The topic under which summary articles are listed. */
 export const SUMMARY_TOPIC: string = SUMMARY_TOPICS[0]
-
-/** An article's comments at any depth, and the notes that older clients wrote instead. */
-export const articleCommentFilters = (article: NostrEvent): Filter[] => [
-  {kinds: [Kind.Comment], '#A': [referenceOf(article)]},
-  {kinds: [Kind.Note], '#a': [referenceOf(article)]},
-]
-
-/** False for a note that only cites the article. */
-export function isArticleComment(
-  event: NostrEvent,
-  article: NostrEvent,
-): boolean {
-  if (event.kind === Kind.Comment) return true
-  const address = referenceOf(article)
-  const marker = event.tags.find(
-    ([name, value]) => name === 'a' && value === address,
-  )?.[3]
-  if (marker === 'root' || marker === 'reply') return true
-  return (
-    marker !== 'mention' &&
-    !parseContent(event.content, event.tags).some(
-      segment => segment.type === 'event' && segment.reference === address,
-    )
-  )
-}

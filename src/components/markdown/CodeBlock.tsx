@@ -16,22 +16,23 @@ export function CodeBlock({source, language, room}: Props) {
   const offset = useSidewaysOffset()
   const [width, setWidth] = useState(0)
   return (
-    <View style={styles.box}>
-      {!!language && (
-        <Text size={12} color="secondary" style={styles.language}>
-          {language}
-        </Text>
-      )}
-      <Sideways
-        label={t`コード`}
-        offset={offset}
-        hidden={width - room}
-        onContentWidth={setWidth}>
+    <Sideways
+      label={t`コード`}
+      offset={offset}
+      hidden={width - room}
+      onContentWidth={setWidth}
+      style={styles.box}>
+      <View style={styles.content}>
+        {!!language && (
+          <Text size={12} color="secondary">
+            {language}
+          </Text>
+        )}
         <Text selectable leading="post" style={styles.code}>
           {source.replaceAll('\t', '    ')}
         </Text>
-      </Sideways>
-    </View>
+      </View>
+    </Sideways>
   )
 }
 
@@ -41,6 +42,6 @@ const useStyles = themed(colors => ({
     borderRadius: radius.sm,
     backgroundColor: colors.raised,
   },
-  language: {paddingTop: space.sm, paddingHorizontal: space.md},
-  code: {padding: space.md, fontFamily: MONOSPACE},
+  content: {gap: space.xs, padding: space.md},
+  code: {fontFamily: MONOSPACE},
 }))

@@ -36,7 +36,6 @@ type Props = {
   code?: string
   startAt?: Position
   onMove?(position: Position | undefined): void
-  onEndReached?(): void
 }
 
 type Item = Block | ReactElement
@@ -54,7 +53,6 @@ export function MarkdownView({
   code,
   startAt,
   onMove,
-  onEndReached,
 }: Props) {
   const list = useRef<FlashListRef<Item>>(null)
   const {blocks, env} = useMemo(() => readOutline(body), [body])
@@ -158,7 +156,6 @@ export function MarkdownView({
             nativeEvent.layoutMeasurement.height > 0 &&
             reportPosition(nativeEvent.contentOffset.y)
           }
-          onEndReached={onEndReached}
           keyboardShouldPersistTaps="handled"
         />
       </ReadingContext>

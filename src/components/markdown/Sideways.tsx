@@ -11,11 +11,11 @@ import {
 import {useColors} from '#/theme'
 
 const IN_BROWSER = Platform.OS === 'web'
-const CUE_WIDTH = 16
+const CUE_WIDTH = 12
 /** A browser would turn a swipe past the end into Back. ViewStyle lacks this property. */
 const KEEPS_GESTURE: object = IN_BROWSER ? {overscrollBehaviorX: 'none'} : {}
 /** The shadow is a few plain strips: a drawn one as tall as a long table is a huge bitmap on Android. */
-const STRIPS = [0.5, 0.36, 0.26, 0.18, 0.12, 0.08, 0.04, 0.02]
+const STRIPS = [0.4, 0.28, 0.19, 0.12, 0.07, 0.03]
 
 /** How far a `Sideways` has scrolled. On a phone it never passes through JavaScript. */
 export const useSidewaysOffset = (): Animated.Value =>

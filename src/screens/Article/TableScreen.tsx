@@ -8,17 +8,17 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context'
 import {IconButton} from '#/components/Button'
 import {ReadingContext} from '#/components/markdown/context'
 import {usePreviewed} from '#/components/markdown/previewed'
-import {offerCopy} from '#/components/markdown/table/copyTable'
+import {describeSize, offerCopy} from '#/components/markdown/table/actions'
 import {TableViewer} from '#/components/markdown/table/TableViewer'
 import {Screen} from '#/components/Screen'
-import {AbsentState, EmptyState} from '#/components/States'
+import {EmptyState} from '#/components/States'
 import {readOutline} from '#/lib/markdown/blocks'
 import type {ScreenProps} from '#/lib/routes'
-import {readEventCode} from '#/nostr/codes'
 import {openLink} from '#/state/navigation'
 import {showToast} from '#/state/overlays'
-import {useEvent} from '#/state/queries/events'
 import {space} from '#/theme'
+
+import {ArticleGate, useArticle} from './ArticleGate'
 
 const follow = (href: string) =>
   href.startsWith('#')
@@ -27,10 +27,10 @@ const follow = (href: string) =>
 
 export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
   const {number, code} = route.params
-  const query = useEvent(readEventCode(code ?? '')?.reference, 'article')
+  const article = useArticle(code)
   const previewed = usePreviewed()
-  const body = code ? query.event?.content : previewed.body
-  const tags = code ? query.event?.tags : previewed.tags
+  const body = code ? article.event?.content : previewed.body
+  const tags = code ? article.event?.tags : previewed.tags
   const {table, reading} = useMemo(() => {
     const {blocks, env} = readOutline(body ?? '')
     const tables = blocks.filter(block => block.type === 'table')
@@ -47,8 +47,8 @@ export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
   if (!table) {
     return (
       <Screen title={t`表`}>
-        {code && !query.event ? (
-          <AbsentState query={query} />
+        {code && !article.event ? (
+          <ArticleGate article={article} />
         ) : (
           <EmptyState
             icon={Table}
@@ -59,11 +59,9 @@ export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
       </Screen>
     )
   }
-  const rows = table.lines.length - 1
-  const columns = table.alignments.length
   return (
     <Screen
-      title={t`表（${rows}行×${columns}列）`}
+      title={describeSize(table)}
       actions={
         <IconButton
           icon={Copy}

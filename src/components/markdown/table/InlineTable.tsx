@@ -6,11 +6,13 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native'
 
 import {MAX_INLINE_ROWS, PREVIEW_ROWS} from '#/lib/markdown/limits'
 import type {TableSource} from '#/lib/markdown/tableRule'
+import {space} from '#/theme'
 
 import {Button, IconButton} from '../../Button'
+import {Text} from '../../Text'
 import {ReadingContext} from '../context'
 import {useSidewaysOffset} from '../Sideways'
-import {offerCopy} from './copyTable'
+import {describeSize, offerCopy} from './actions'
 import {FRAME_WIDTH, TableFrame} from './TableFrame'
 import {leastRowHeight, TableRow} from './TableRow'
 import {useGrid} from './useGrid'
@@ -47,9 +49,12 @@ export function InlineTable({table, onExpand, ...props}: Props) {
   const isTall = height > useWindowDimensions().height - CHROME_HEIGHT
 
   return (
-    <View>
+    <View style={styles.table}>
       {/* Above the table, so that a long one need not be scrolled through to reach them. */}
       <View style={styles.tools}>
+        <Text size={12} color="secondary" style={styles.caption}>
+          {describeSize(table)}
+        </Text>
         {(grid.overflows || isTall || isCut) && (
           <Button
             look="ghost"
@@ -64,6 +69,7 @@ export function InlineTable({table, onExpand, ...props}: Props) {
           size={18}
           label={t`表をコピー`}
           onPress={() => offerCopy(table, scope)}
+          style={styles.copy}
         />
       </View>
       <View
@@ -101,6 +107,14 @@ export function InlineTable({table, onExpand, ...props}: Props) {
 }
 
 const styles = StyleSheet.create({
-  tools: {flexDirection: 'row', justifyContent: 'flex-end', flexWrap: 'wrap'},
-  more: {alignSelf: 'center', marginTop: 4},
+  table: {marginBottom: space.sm},
+  tools: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+  },
+  caption: {flexGrow: 1},
+  copy: {marginRight: -space.sm},
+  more: {alignSelf: 'center', marginTop: space.xs},
 })

@@ -11,6 +11,11 @@ import {showMenu, showToast} from '#/state/overlays'
 import type {Scope} from '../runs'
 import {readRows} from './cells'
 
+export function describeSize({lines, alignments}: TableSource): string {
+  const [rows, columns] = [lines.length - 1, alignments.length]
+  return t`${rows}行×${columns}列`
+}
+
 async function copy(text: string): Promise<void> {
   if (!(await setStringAsync(text)))
     throw new UserError(t`コピーできませんでした。`)
