@@ -1,0 +1,78 @@
+import {fireEvent, screen, waitFor, within} from '@testing-library/react-native'
+
+import {eventCode} from '#/nostr/codes'
+import {noteTemplate} from '#/nostr/note'
+import {cast} from '#sandbox/sample/cast'
+import {renderApp} from '#test/renderApp'
+import {startRelay} from '#test/world'
+
+const {hinata, mio, ren} = cast
+
+const mockRenders = []
+jest.mock('#/state/queries/responses', () => {
+  const actual = jest.requireActual('#/state/queries/responses')
+  return {
+    ...actual,
+    useCounts: (event, purpose) => {
+      mockRenders.push(event.content)
+      return actual.useCounts(event, purpose)
+    },
+  }
+})
+
+const press = async element => fireEvent.press(await element)
+
+test('a like renders only its own row again', async () => {
+  const notes = ['一', '二', '三'].map((content, i) =>
+    mio.sign({content, created_at: 1_700_000_000 - i}),
+  )
+  await renderApp({relays: [await startRelay({}, notes)], people: [hinata]})
+  await waitFor(() => expect(screen.getAllByTestId('post')).toHaveLength(3))
+  mockRenders.length = 0
+  const like = () => screen.getAllByTestId('post-like')[1]
+  await press(like())
+  await screen.findByLabelText('いいねを取り消す 1件')
+  await waitFor(() => expect(like()).not.toBeBusy())
+  expect(new Set(mockRenders)).toEqual(new Set(['二']))
+})
+
+test('a thread opens its picture, takes an emoji and is replied to', async () => {
+  const root = ren.sign({content: '根の投稿'})
+  const post = mio.sign(
+    noteTemplate('写真です https://a.example/p.png', {parent: root}),
+  )
+  const relay = await startRelay({}, [root, post])
+  await renderApp({relays: [relay], people: [hinata]}, 'Post', {
+    code: eventCode(post),
+  })
+  const detail = within(await screen.findByTestId('post-detail'))
+  await screen.findByText('根の投稿')
+
+  await press(detail.getByTestId('post-picture'))
+  await press(
+    within(await screen.findByTestId('lightbox')).getByLabelText('閉じる'),
+  )
+  await press(detail.getByTestId('post-react'))
+  await press(
+    within(await screen.findByTestId('emoji-picker'))
+      .findAllByLabelText('👍')
+      .then(([first]) => first),
+  )
+  await waitFor(() => expect(screen.queryByTestId('emoji-picker')).toBeNull())
+
+  await press(detail.getByTestId('post-reply'))
+  const input = await screen.findByTestId('compose-text')
+  await fireEvent.changeText(input, 'いい写真')
+  // Either would let the app rewrite what an IME is composing.
+  expect(input.props).toMatchObject({defaultValue: ''})
+  expect([input.props.value, input.props.maxLength]).toEqual([
+    undefined,
+    undefined,
+  ])
+  await press(screen.getByTestId('compose-send'))
+  await waitFor(() => expect(screen.queryByTestId('compose-text')).toBeNull())
+  expect(await screen.findByText('いい写真')).toBeOnTheScreen()
+  await waitFor(() =>
+    expect(relay.events.map(event => event.content)).toContain('いい写真'),
+  )
+})
