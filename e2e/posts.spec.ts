@@ -219,6 +219,27 @@ test('unsent text survives a restart, encrypted, until it is discarded', async (
   expect(await stored()).not.toContain('/unsent/')
 })
 
+test('a quote made while composing joins the draft, and the first composer does not send it again', async ({
+  app,
+  page,
+  site,
+}) => {
+  const quoted = sign(mio, '一つ目', 5)
+  site.seed([quoted, sign(ren, 'つなぎ', 1, {parent: quoted})])
+  await app.open(`/compose?quote=${eventCode(quoted)}`, {as: hinata})
+  await shown(page, 'compose-text').fill('まとめます')
+  await shown(page, 'compose-quote').getByTestId('post-open').click()
+  await row(page, 'つなぎ').getByTestId('post-repost').click()
+  await button(page, '引用').click()
+  await expect(shown(page, 'compose-text')).toHaveValue('まとめます')
+  await expect(shown(page, 'compose-quote')).toHaveCount(2)
+  await shown(page, 'compose-send').click()
+  await expect(shown(page, 'post-detail')).toBeVisible()
+  await button(page, '戻る').click()
+  await expect(shown(page, 'compose-text')).toHaveValue('')
+  await expect(shown(page, 'compose-quote')).toHaveCount(0)
+})
+
 test('refused posts wait across a restart, to be sent again or discarded', async ({
   app,
   page,

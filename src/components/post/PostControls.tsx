@@ -58,7 +58,7 @@ function Control({
       aria-label={count > 0 ? t`${label} ${count}件` : label}
       aria-busy={busy}
       feedback="fade"
-      style={[styles.control, busy && styles.busy]}>
+      style={[styles.control, count > 999 && styles.wide, busy && styles.busy]}>
       {children}
       {count > 0 && (
         <Text size={12} color={color ?? 'faint'} numberOfLines={1}>
@@ -164,13 +164,16 @@ export function PostControls({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   control: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: TOUCH,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
     minHeight: TOUCH,
     overflow: 'hidden',
   },
+  wide: {flexBasis: 60},
   busy: {opacity: 0.7},
   menu: {width: TOUCH, alignItems: 'flex-end', justifyContent: 'center'},
 })

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import {useEffect, useState} from 'react'
+import {useCallback, useEffect, useRef, useState} from 'react'
 
 import {Button} from '#/components/Button'
 import {Screen} from '#/components/Screen'
@@ -16,7 +16,10 @@ import {Composer, withQuote} from './Composer'
 import {type Draft, draftSchema, EMPTY_DRAFT} from './useUnsent'
 
 /** Opens the composer on what was left unsent. A quote joins that, so quotes can be gathered. */
-export function ComposeScreen({route: {params}}: ScreenProps<'Compose'>) {
+export function ComposeScreen({
+  route: {params},
+  navigation,
+}: ScreenProps<'Compose'>) {
   const session = useSession()
   const replyTo = readEventCode(params?.replyTo ?? '')
   const name = replyTo?.reference ?? 'new'
@@ -24,13 +27,30 @@ export function ComposeScreen({route: {params}}: ScreenProps<'Compose'>) {
   const [saved, setSaved] = useState<Draft | 'loading' | 'unreadable'>(
     'loading',
   )
+  const quote = useRef(params?.quote)
+  const open = useCallback((draft: Draft = EMPTY_DRAFT) => {
+    setSaved({...draft, quotes: withQuote(draft.quotes, quote.current)})
+  }, [])
   useEffect(() => {
     if (saved !== 'loading') return
-    loadUnsent(session, name, draftSchema).then(
-      draft => setSaved(draft ?? EMPTY_DRAFT),
-      () => setSaved('unreadable'),
+    loadUnsent(session, name, draftSchema).then(open, () =>
+      setSaved('unreadable'),
     )
-  }, [session, name, saved])
+  }, [session, name, saved, open])
+
+  // A second composer, opened above this one, may have changed or sent the same draft.
+  useEffect(() => {
+    let away = false
+    const stops = [
+      navigation.addListener('blur', () => void (away = true)),
+      navigation.addListener('focus', () => {
+        if (!away) return
+        quote.current = undefined
+        setSaved('loading')
+      }),
+    ]
+    return () => stops.forEach(stop => stop())
+  }, [navigation])
 
   function obstacle() {
     if (!session.pubkey) {
@@ -54,7 +74,7 @@ export function ComposeScreen({route: {params}}: ScreenProps<'Compose'>) {
           look="ghost"
           size="small"
           label={t`破棄して新しく書く`}
-          onPress={() => setSaved(EMPTY_DRAFT)}
+          onPress={() => open(EMPTY_DRAFT)}
         />
       </EmptyState>
     )
@@ -64,11 +84,6 @@ export function ComposeScreen({route: {params}}: ScreenProps<'Compose'>) {
   if (inTheWay || typeof saved === 'string')
     return <Screen title={title}>{inTheWay}</Screen>
   return (
-    <Composer
-      title={title}
-      name={name}
-      replyTo={replyTo}
-      initial={{...saved, quotes: withQuote(saved.quotes, params?.quote)}}
-    />
+    <Composer title={title} name={name} replyTo={replyTo} initial={saved} />
   )
 }

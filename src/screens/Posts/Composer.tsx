@@ -2,8 +2,8 @@ import {t} from '@lingui/core/macro'
 import Quote from 'lucide-react-native/icons/quote'
 import Smile from 'lucide-react-native/icons/smile'
 import X from 'lucide-react-native/icons/x'
-import {useRef, useState} from 'react'
-import {View} from 'react-native'
+import {useEffect, useRef, useState} from 'react'
+import {type TextInputInstance, View} from 'react-native'
 import {KeyboardStickyView} from 'react-native-keyboard-controller'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
@@ -49,6 +49,9 @@ export function withQuote(codes: string[], code = ''): string[] {
 /** A browser's text area does not grow with its text unless told to. The style types lack this. */
 const GROWS: object = {fieldSizing: 'content'}
 
+/** The closing picker hands the focus back to its button first. */
+const REFOCUS_MS = 100
+
 type Props = {
   title: string
   /** Under which the draft is kept. */
@@ -78,6 +81,12 @@ export function Composer({title, name, initial, replyTo}: Props) {
     selection: end,
   })
   const freeCaret = () => input.selection && setInput({key: input.key})
+  const field = useRef<TextInputInstance>(null)
+  useEffect(() => {
+    if (input.key === 0) return
+    const timer = setTimeout(() => field.current?.focus(), REFOCUS_MS)
+    return () => clearTimeout(timer)
+  }, [input.key])
   function insert({text: added, custom}: PickedEmoji) {
     const {start, end: stop} = caret.current
     const at = start + added.length
@@ -136,6 +145,7 @@ export function Composer({title, name, initial, replyTo}: Props) {
           <Avatar pubkey={session.owner} size={42} />
           <Input
             key={input.key}
+            ref={field}
             testID="compose-text"
             label={t`本文`}
             placeholder={replyTo ? t`返信を書く` : t`いまどうしてる？`}

@@ -1,6 +1,6 @@
 import {t} from '@lingui/core/macro'
-import {FlashList, type FlashListRef} from '@shopify/flash-list'
-import {useEffect, useRef, useState} from 'react'
+import {FlashList} from '@shopify/flash-list'
+import {useState} from 'react'
 import {StyleSheet, View} from 'react-native'
 
 import {Boundary} from '#/components/Boundary'
@@ -20,10 +20,9 @@ import {space} from '#/theme'
 
 import {FocusedPost} from './FocusedPost'
 import {PendingPosts} from './PendingPosts'
+import {useKeptInView} from './useKeptInView'
 
 const ANCESTORS_AT_ONCE = 15
-/** How much of the parent stays in view above the open post. */
-const PARENT_PEEK = 160
 
 type Item = {key: string} & (
   | {type: 'ancestor'; pointer: EventPointer}
@@ -61,14 +60,7 @@ export function Thread({event}: {event: NostrEvent}) {
   ]
 
   // Ancestors arrive after the post, and would push it off the screen.
-  const list = useRef<FlashListRef<Item>>(null)
-  const [laidOut, setLaidOut] = useState(false)
-  const touched = useRef(false)
-  const index = above.length
-  useEffect(() => {
-    if (laidOut && index > 0 && !touched.current)
-      void list.current?.scrollToIndex({index, viewOffset: -PARENT_PEEK})
-  }, [laidOut, index])
+  const {listProps, areaProps, release} = useKeptInView<Item>(above.length)
 
   function renderItem(item: Item) {
     if (item.type === 'ancestor') return <Ancestor pointer={item.pointer} />
@@ -91,51 +83,52 @@ export function Thread({event}: {event: NostrEvent}) {
   }
 
   return (
-    <FlashList
-      ref={list}
-      data={items}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      renderItem={({item}) => (
-        <Boundary resetKey={item.key}>{renderItem(item)}</Boundary>
-      )}
-      onLoad={() => setLaidOut(true)}
-      onScrollBeginDrag={() => void (touched.current = true)}
-      ListHeaderComponent={
-        ancestors.length > most ? (
-          <Button
-            look="ghost"
-            label={t`前の投稿を表示`}
-            onPress={() => {
-              touched.current = true
-              setMost(most + ANCESTORS_AT_ONCE)
-            }}
-          />
-        ) : null
-      }
-      ListFooterComponent={
-        <View style={styles.footer}>
-          <PendingPosts only={answersThis} />
-          {status === 'loading' && <Spinner />}
-          {status === 'failed' && (
-            <Callout
-              text={t`リレーから応答がないため、返信を読み込めません。`}
-              style={styles.strip}>
-              <Button size="small" label={t`再試行`} onPress={retry} />
-            </Callout>
-          )}
-          {status === 'done' && replies.length === 0 && (
-            <Text center color="secondary" style={styles.strip}>
-              {t`まだ返信はありません`}
-            </Text>
-          )}
-        </View>
-      }
-    />
+    <View style={styles.fill} {...areaProps}>
+      <FlashList
+        {...listProps}
+        data={items}
+        keyExtractor={item => item.key}
+        getItemType={item => item.type}
+        renderItem={({item}) => (
+          <Boundary resetKey={item.key}>{renderItem(item)}</Boundary>
+        )}
+        ListHeaderComponent={
+          ancestors.length > most ? (
+            <Button
+              look="ghost"
+              label={t`前の投稿を表示`}
+              onPress={() => {
+                release()
+                setMost(most + ANCESTORS_AT_ONCE)
+              }}
+            />
+          ) : null
+        }
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <PendingPosts only={answersThis} />
+            {status === 'loading' && <Spinner />}
+            {status === 'failed' && (
+              <Callout
+                text={t`リレーから応答がないため、返信を読み込めません。`}
+                style={styles.strip}>
+                <Button size="small" label={t`再試行`} onPress={retry} />
+              </Callout>
+            )}
+            {status === 'done' && replies.length === 0 && (
+              <Text center color="secondary" style={styles.strip}>
+                {t`まだ返信はありません`}
+              </Text>
+            )}
+          </View>
+        }
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
+  fill: {flex: 1},
   absent: {paddingTop: space.md, paddingHorizontal: space.lg},
   footer: {paddingBottom: space.xxxl},
   strip: {margin: space.lg},

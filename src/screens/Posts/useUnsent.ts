@@ -54,11 +54,13 @@ export function useUnsent(name: string, draft: Draft): () => Promise<void> {
   }, [save, json])
   useEffect(() => {
     const appState = AppState.addEventListener('change', save.flush)
+    const stopBlur = navigation.addListener('blur', () => void save.flush())
     return () => {
+      stopBlur()
       appState.remove()
       void save.flush()
     }
-  }, [save])
+  }, [save, navigation])
 
   function forget() {
     finished.current = true

@@ -22,7 +22,7 @@ import {useLookup, useStored} from './events'
 import {useVisibleEvents} from './timeline'
 
 /** The visible events in the store that tag this one, under any of its names. */
-export function useTagging(event: NostrEvent): NostrEvent[] {
+function useTagging(event: NostrEvent): NostrEvent[] {
   const address = addressOf(event)
   const byId = useStored(event.id, store => store.responsesTo(event.id))
   const byAddress = useStored(address, store =>
@@ -33,26 +33,21 @@ export function useTagging(event: NostrEvent): NostrEvent[] {
   )
 }
 
-const RECHECK_MS = 5 * 60_000
-const checkedAt = new WeakMap<NostrEvent, number>()
-
 /** A deletion does not tag what its target was about, so each response is asked after by id. */
-export function useWithdrawals(
-  events: readonly NostrEvent[],
-  purpose: Purpose,
-): void {
+function useWithdrawals(events: readonly NostrEvent[], purpose: Purpose): void {
   const {owner, loader} = useSession()
+  // The loader remembers fewer keys than one popular post can have.
+  const [asked] = useState(() => new WeakSet<NostrEvent>())
   useEffect(() => {
     const relays = relaysFor(owner, purpose, 'read')
-    const now = Date.now()
     for (const event of events) {
-      if (now - (checkedAt.get(event) ?? 0) < RECHECK_MS) continue
-      checkedAt.set(event, now)
+      if (asked.has(event)) continue
+      asked.add(event)
       void loader.load(findDeletions, event.id, relays).then(outcome => {
-        if (outcome === 'partial') checkedAt.delete(event)
+        if (outcome === 'partial') asked.delete(event)
       })
     }
-  }, [owner, loader, purpose, events])
+  }, [owner, loader, purpose, events, asked])
 }
 
 export type Counts = {
@@ -158,6 +153,11 @@ export function useExactCounts(
   const relays = useReadRelays(owner, purpose)
   const progress = useFetchAll(findResponses(namesOf(event)), purpose)
   const tagging = useTagging(event)
+  // What was in the store already may have been withdrawn since a row asked.
+  useEffect(() => {
+    const held = namesOf(event).flatMap(name => pool.store.responsesTo(name))
+    void pool.query(relays, findDeletions(unique(held.map(({id}) => id))))
+  }, [pool, relays, event])
   const recent =
     progress.status === 'done'
       ? [...tagging]
