@@ -26,42 +26,86 @@ export type Profile = {
 export const profileAddress = (pubkey: string): string =>
   makeAddress(Kind.Profile, pubkey)
 
+export const PROFILE_FIELDS = [
+  'name',
+  'displayName',
+  'about',
+  'picture',
+  'banner',
+  'website',
+  'nip05',
+  'lud16',
+] as const
+
+export type ProfileField = (typeof PROFILE_FIELDS)[number]
+
+type Version = Pick<NostrEvent, 'content' | 'tags'> & {created_at?: number}
+
+/** A field's key in the JSON, then the one that older clients wrote. */
+const keysOf = (field: ProfileField): [string, ...string[]] =>
+  field === 'name'
+    ? ['name', 'username']
+    : field === 'displayName'
+      ? ['display_name', 'displayName']
+      : [field]
+
 /** The profile's JSON object, or an empty one when the content is anything else. */
 export function profileFields(
-  event: NostrEvent | undefined,
+  event: {content: string} | undefined,
 ): Record<string, unknown> {
   const json = parseJson(event?.content ?? '')
   return typeof json === 'object' && !Array.isArray(json) ? {...json} : {}
 }
 
-export function readProfile(
-  pubkey: string,
-  event: NostrEvent | undefined,
-): Profile {
-  const fields = profileFields(event)
-  const text = (...names: string[]) =>
-    names
-      .map(name => fields[name])
+/** The eight fields as their owner wrote them. */
+export function profileTexts(
+  version: Version | undefined,
+): Record<ProfileField, string> {
+  const fields = profileFields(version)
+  const text = (field: ProfileField) =>
+    keysOf(field)
+      .map(key => fields[key])
       .filter(value => typeof value === 'string')
       .map(value => value.trim())
       .find(Boolean) ?? ''
-  const name = text('name', 'username')
-  const displayName = text('display_name', 'displayName')
+  return Object.fromEntries(
+    PROFILE_FIELDS.map(field => [field, text(field)]),
+  ) as Record<ProfileField, string>
+}
+
+/** Sets or clears some fields, and keeps the rest, known or not. */
+export function editProfile(
+  content: string,
+  changes: readonly {field: ProfileField; value: string}[],
+): string {
+  const fields = profileFields({content})
+  const before = JSON.stringify(fields)
+  for (const {field, value} of changes) {
+    const [key, ...older] = keysOf(field)
+    for (const name of [key, ...older.filter(name => name in fields)])
+      fields[name] = value || undefined
+  }
+  const after = JSON.stringify(fields)
+  return after === before ? content : after
+}
+
+export function readProfile(
+  pubkey: string,
+  event: Version | undefined,
+): Profile {
+  const fields = profileTexts(event)
+  const {name, displayName} = fields
   // Line breaks and direction overrides in a name would disturb the text around it.
   const label = (displayName || name)
     .replace(/[\s\u202a-\u202e\u2066-\u2069]+/g, ' ')
     .trim()
   return {
+    ...fields,
     pubkey,
     label: truncate(label, 80) || shortPersonCode(pubkey),
-    name,
-    displayName,
-    about: text('about'),
     picture: webUrl(fields.picture),
     banner: webUrl(fields.banner),
     website: webUrl(fields.website),
-    nip05: text('nip05'),
-    lud16: text('lud16'),
     tags: event?.tags ?? [],
     updatedAt: event?.created_at ?? 0,
   }

@@ -1,36 +1,111 @@
-import {isNewer} from '#/nostr/event'
-import {isOwnList, ownListsFilter} from '#/nostr/ownLists'
+import {z} from 'zod'
+
+import {createSigner} from '#/keys/signer'
+import {isDefined} from '#/lib/collections'
+import {byteLength} from '#/lib/text'
+import {isNewer, newestFirst, type NostrEvent} from '#/nostr/event'
+import {Kind} from '#/nostr/kinds'
+import {
+  isOwnList,
+  listAddresses,
+  listKindOf,
+  ownListFilters,
+} from '#/nostr/ownLists'
+import type {EventStore} from '#/relay/eventStore'
 import type {RelayPool} from '#/relay/pool'
 
+import {journals, withArrival} from './lists/journal'
+import {openMutes, secretMutesOf} from './lists/secretMutes'
 import {chosenRelays} from './relays'
 import {defineTable} from './storage/records'
 import {eventSchema} from './storage/schemas'
 
-const table = defineTable('list', eventSchema)
+/** Rows of both are keyed by kind. */
+const newestTable = defineTable('list', eventSchema)
+export const earlierTable = defineTable('earlierLists', z.array(eventSchema))
+
+const MOST_EARLIER = 5
+const EARLIER_BYTES = 600_000
+
+/** The latest few, and always the longest: that is the one to return to after another app wipes a list. */
+function trimEarlier(versions: NostrEvent[]): NostrEvent[] {
+  const sizes = new Map(versions.map(v => [v, byteLength(JSON.stringify(v))]))
+  const sizeOf = (version: NostrEvent) => sizes.get(version) ?? 0
+  const longest = versions.reduce((a, b) => (sizeOf(b) > sizeOf(a) ? b : a))
+  let room = EARLIER_BYTES - sizeOf(longest)
+  const others = versions
+    .filter(version => version !== longest)
+    .sort(newestFirst)
+    .slice(0, MOST_EARLIER - 1)
+    .filter(version => (room -= sizeOf(version)) >= 0)
+  return [longest, ...others].sort(newestFirst)
+}
+
+async function saveVersion(event: NostrEvent): Promise<void> {
+  const {pubkey} = event
+  const kind = String(listKindOf(event))
+  let older: NostrEvent | undefined
+  await Promise.all([
+    journals.update(pubkey, kind, row => row && withArrival(row, event)),
+    newestTable.update(pubkey, kind, stored => {
+      if (stored?.id === event.id) return stored
+      older = isNewer(event, stored) ? stored : event
+      return older === event ? stored : event
+    }),
+  ])
+  const version = older
+  if (!version) return
+  await earlierTable.update(pubkey, kind, (versions = []) =>
+    trimEarlier([version, ...versions.filter(({id}) => id !== version.id)]),
+  )
+}
+
+export function newestList(
+  store: EventStore,
+  pubkey: string,
+  kind: number,
+): NostrEvent | undefined {
+  return listAddresses(kind, pubkey)
+    .map(address => store.peek(address))
+    .filter(isDefined)
+    .sort(newestFirst)[0]
+}
+
+/** Takes in what is on disk, which another browser tab may have written. */
+export function restoreOwnLists(store: EventStore, pubkey: string): void {
+  for (const event of newestTable.all(pubkey)) store.add(event)
+}
 
 /** Keeps the account's profile and lists in the store and on disk, and current from relays. */
 export function keepOwnLists(pool: RelayPool, pubkey: string): void {
   const {store} = pool
-  for (const event of table.all(pubkey)) store.add(event)
+  const signer = createSigner(pubkey)
+  restoreOwnLists(store, pubkey)
   store.keep(event => isOwnList(event, pubkey))
+
+  const mutes = newestList(store, pubkey, Kind.Mutes)
+  if (mutes) {
+    secretMutesOf(store).setState({ready: false})
+    void openMutes(store, signer, mutes)
+  }
   store.added.listen(event => {
     if (!isOwnList(event, pubkey)) return
     // A copy that cannot be saved is fetched again at the next start.
-    table
-      .update(pubkey, String(event.kind), stored =>
-        isNewer(event, stored) ? event : stored,
-      )
-      .catch(() => {})
+    saveVersion(event).catch(() => {})
+    if (event === newestList(store, pubkey, Kind.Mutes))
+      void openMutes(store, signer, event)
   })
 
-  const filters = [ownListsFilter(pubkey)]
-  const relays = chosenRelays(pubkey, 'feed')
-  const unanswered = new Set<string>()
+  const filters = ownListFilters(pubkey)
+  const asked = new Set<string>()
   const fetchFrom = async (relay: string) => {
-    if ((await pool.ask(relay, filters)) === 'partial') unanswered.add(relay)
+    asked.add(relay)
+    if ((await pool.ask(relay, filters)) === 'partial') asked.delete(relay)
   }
-  relays.forEach(fetchFrom)
+  chosenRelays(pubkey, 'feed').forEach(fetchFrom)
+  // This also covers a relay that is chosen later.
   pool.stateChanged.listen(({relay, state}) => {
-    if (state === 'open' && unanswered.delete(relay)) void fetchFrom(relay)
+    const isChosen = chosenRelays(pubkey, 'feed').includes(relay)
+    if (state === 'open' && isChosen && !asked.has(relay)) void fetchFrom(relay)
   })
 }
