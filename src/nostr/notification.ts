@@ -1,0 +1,137 @@
+import {isAwardTo} from './badge'
+import {parseContent} from './content'
+import {
+  expiryOf,
+  type NostrEvent,
+  parseAddress,
+  type Reference,
+  referenceOf,
+  tagsNamed,
+  tagValues,
+} from './event'
+import type {Filter} from './filter'
+import {Kind} from './kinds'
+import {type Reaction, readReaction} from './reaction'
+import {readRepost, REPOST_KINDS} from './repost'
+import type {Target} from './target'
+import {isPost, POST_KINDS, readThread, threadRootOf} from './thread'
+
+export const NOTICE_TYPES = [
+  'reaction',
+  'repost',
+  'reply',
+  'mention',
+  'quote',
+  'comment',
+  'channel',
+  'badge',
+] as const
+export type NoticeType = (typeof NOTICE_TYPES)[number]
+
+/** What is needed to count, group and mute an event addressed to the user, without the event. */
+export type Notice = {
+  id: string
+  pubkey: string
+  at: number
+  type: NoticeType
+  /** What a reaction or repost claims to be about. */
+  target?: Target
+  reaction?: Reaction
+  /** The root and the parent of a reply. */
+  threads?: Reference[]
+  text?: string
+  expires?: number
+  /** It turned up in a period that had been fetched before, so its date does not make it history. */
+  late?: boolean
+  withdrawn?: boolean
+}
+
+export const noticeFilter = (me: string): Filter => ({
+  kinds: [
+    ...POST_KINDS,
+    ...REPOST_KINDS,
+    Kind.Reaction,
+    Kind.BadgeAward,
+    Kind.ChannelMessage,
+  ],
+  '#p': [me],
+})
+
+function quotes(event: NostrEvent, me: string): boolean {
+  const segments = parseContent(event.content, event.tags)
+  const authors = [
+    ...tagsNamed(event, 'q').map(
+      ([, reference = '', , author]) =>
+        parseAddress(reference)?.pubkey ?? author,
+    ),
+    ...segments.flatMap(s => (s.type === 'event' ? [s.author] : [])),
+  ]
+  const isNamed = segments.some(s => s.type === 'person' && s.pubkey === me)
+  // A bare note id names no author; then the quote is the only reason for the user's `p` tag.
+  return (
+    authors.includes(me) ||
+    (!isNamed && authors.length > 0 && !authors.some(Boolean))
+  )
+}
+
+function readDetails(
+  event: NostrEvent,
+  me: string,
+): Omit<Notice, 'id' | 'pubkey' | 'at'> | undefined {
+  const reacted = readReaction(event)
+  if (reacted) return {type: 'reaction', ...reacted}
+  const repost = readRepost(event)
+  if (repost) return {type: 'repost', target: repost.target}
+  if (isAwardTo(event, me)) return {type: 'badge'}
+  const text = event.content
+  if (event.kind === Kind.ChannelMessage) return {type: 'channel', text}
+  if (!isPost(event)) return undefined
+  const thread = readThread(event)
+  if (!thread) return {type: quotes(event, me) ? 'quote' : 'mention', text}
+  const {root, parent} = thread
+  const isComment = parent.kind === Kind.Article && parent.author === me
+  return {
+    type: isComment ? 'comment' : 'reply',
+    threads: [root.reference, parent.reference],
+    text,
+  }
+}
+
+/** `undefined` for the user's own events, those that do not tag them, and those with no usable target. */
+export function readNotice(event: NostrEvent, me: string): Notice | undefined {
+  const {id, pubkey, created_at: at} = event
+  if (pubkey === me || !tagValues(event, 'p').includes(me)) return undefined
+  const details = readDetails(event, me)
+  return details && {id, pubkey, at, expires: expiryOf(event), ...details}
+}
+
+/** What a verified target proved, kept so that it need not be fetched again. */
+export type TargetFact = {own: boolean; reference: Reference; root: Reference}
+
+export const readTargetFact = (event: NostrEvent, me: string): TargetFact => ({
+  own: event.pubkey === me,
+  reference: referenceOf(event),
+  root: threadRootOf(event),
+})
+
+/** What a target is looked up by. An id overrules an address, which may have been copied from elsewhere. */
+export const nameOfTarget = ({id, reference}: Target): Reference =>
+  id ?? reference
+
+/**
+ * The user's own post that a reaction or repost belongs to, if any. The
+ * verified target decides; without it, the last `p` must be the user.
+ */
+export function ownTarget(
+  target: Target,
+  me: string,
+  factOf: (name: Reference) => TargetFact | undefined,
+): Omit<TargetFact, 'own'> | undefined {
+  const fact = factOf(nameOfTarget(target))
+  if (fact) return fact.own ? fact : undefined
+  const owner = parseAddress(target.reference)?.pubkey ?? me
+  const reference = owner === me ? target.reference : target.id
+  return reference && target.author === me
+    ? {reference, root: reference}
+    : undefined
+}

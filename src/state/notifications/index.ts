@@ -1,0 +1,52 @@
+import {DrawerActions} from '@react-navigation/native'
+import {useEffect, useSyncExternalStore} from 'react'
+import {Keyboard} from 'react-native'
+import {z} from 'zod'
+
+import {followsAddress, readFollows} from '#/nostr/follows'
+
+import {rootNavigation} from '../navigation'
+import {useStored} from '../queries/events'
+import {type Session, useSession} from '../session'
+import {requireAccount} from '../signIn'
+import {defineRecord} from '../storage/records'
+import {type Inbox, inboxOf, type InboxState} from './inbox'
+
+const followsOnlyRecord = defineRecord('inboxFollowsOnly', z.boolean(), false)
+
+export const useFollowsOnly = (): boolean =>
+  followsOnlyRecord.useValue(useSession().owner)
+
+export const setFollowsOnly = ({owner}: Session, on: boolean): Promise<void> =>
+  followsOnlyRecord.update(owner, () => on)
+
+export function openNotifications(session: Session): void {
+  if (!requireAccount(session)) return
+  Keyboard.dismiss()
+  rootNavigation.dispatch(DrawerActions.openDrawer())
+}
+
+export const closeNotifications = (): void =>
+  rootNavigation.dispatch(DrawerActions.closeDrawer())
+
+export const useInbox = (): Inbox => inboxOf(useSession())
+
+export function useInboxState<T>(select: (state: InboxState) => T): T {
+  const inbox = useInbox()
+  return useSyncExternalStore(inbox.changed.listen, () => select(inbox.state))
+}
+
+/** Runs the account's inbox under its mutes and its follows-only switch. Call it once. */
+export function useRunningInbox(): void {
+  const session = useSession()
+  const address = followsAddress(session.owner)
+  const followsOnly = useFollowsOnly()
+  const list = useStored(address, store =>
+    followsOnly ? store.get(address) : undefined,
+  )
+  useEffect(() => {
+    if (!session.pubkey) return
+    const follows = new Set(readFollows(list))
+    inboxOf(session).setRule(about => !followsOnly || follows.has(about.pubkey))
+  }, [session, followsOnly, list])
+}
