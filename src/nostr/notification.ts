@@ -6,12 +6,14 @@ import {
   parseAddress,
   type Reference,
   referenceOf,
+  type Tag,
   tagsNamed,
   tagValues,
 } from './event'
 import type {Filter} from './filter'
 import {Kind} from './kinds'
-import {type Reaction, readReaction} from './reaction'
+import type {MuteRule} from './mutes'
+import {faceOf, type Reaction, readReaction} from './reaction'
 import {readRepost, REPOST_KINDS} from './repost'
 import type {Target} from './target'
 import {isPost, POST_KINDS, readThread, threadRootOf} from './thread'
@@ -105,8 +107,11 @@ export function readNotice(event: NostrEvent, me: string): Notice | undefined {
   return details && {id, pubkey, at, expires: expiryOf(event), ...details}
 }
 
+/** A post of the user's, and the root of its thread. */
+export type OwnPost = {reference: Reference; root: Reference}
+
 /** What a verified target proved, kept so that it need not be fetched again. */
-export type TargetFact = {own: boolean; reference: Reference; root: Reference}
+export type TargetFact = OwnPost & {own: boolean}
 
 export const readTargetFact = (event: NostrEvent, me: string): TargetFact => ({
   own: event.pubkey === me,
@@ -126,7 +131,7 @@ export function ownTarget(
   target: Target,
   me: string,
   factOf: (name: Reference) => TargetFact | undefined,
-): Omit<TargetFact, 'own'> | undefined {
+): OwnPost | undefined {
   const fact = factOf(nameOfTarget(target))
   if (fact) return fact.own ? fact : undefined
   const owner = parseAddress(target.reference)?.pubkey ?? me
@@ -134,4 +139,31 @@ export function ownTarget(
   return reference && target.author === me
     ? {reference, root: reference}
     : undefined
+}
+
+/** Whether a notice may be shown and counted. A reaction or repost comes with its post. */
+export type NoticeRule = (notice: Notice, post?: OwnPost) => boolean
+
+function wordsOf({text = '', reaction}: Notice): string {
+  const face = reaction === undefined ? undefined : faceOf(reaction)
+  if (face?.type === 'custom') return `:${face.shortcode}:`
+  return face?.type === 'text' ? face.text : text
+}
+
+/** The mutes, for notices. Given the tags of a follow list, it also leaves out everyone else. */
+export function noticeRule(
+  mutes: MuteRule,
+  follows?: readonly Tag[],
+): NoticeRule {
+  const followed = follows && new Set(tagValues({tags: follows}, 'p'))
+  return (notice, post) => {
+    const {id, pubkey, threads = []} = notice
+    const within = post ? [post.reference, post.root] : [id, ...threads]
+    return (
+      (followed?.has(pubkey) ?? true) &&
+      !mutes.hidesUser(pubkey) &&
+      !within.some(mutes.hidesThread) &&
+      !mutes.hidesText(wordsOf(notice))
+    )
+  }
 }

@@ -13,21 +13,19 @@ import {ReactionChips} from '#/components/reactions/ReactionChips'
 import {ReactorRow} from '#/components/reactions/ReactorRow'
 import {Text} from '#/components/Text'
 import {Touchable} from '#/components/Touchable'
-import {referenceCode} from '#/nostr/codes'
 import {parseAddress} from '#/nostr/event'
 import {type Row, tallyOf} from '#/nostr/notificationDigest'
 import type {Reactor} from '#/nostr/tally'
-import {openCode, openEvent} from '#/state/navigation'
 import {showMenu} from '#/state/overlays'
 import {purposeOfKind} from '#/state/purpose'
 import {useEvent} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 import {space, TOUCH} from '#/theme'
 
+import {mutePost, openSubject} from './actions'
 import {Excerpt} from './Excerpt'
 import {Headline} from './Headline'
 import type {Expansion} from './lines'
-import {mutePost} from './mutePost'
 import {Face, ICON_COLUMN, NewMark, RowFrame, useRowStyle} from './RowFrame'
 
 type Props = {
@@ -49,8 +47,7 @@ export const GroupRow = memo(function GroupRow({
   const tally = tallyOf(row)
   const {people} = tally
   const count = people.length
-  const open = () =>
-    query.event ? openEvent(query.event) : openCode(referenceCode(post))
+  const open = () => openSubject(post, query.event)
   return (
     <RowFrame row={row} continued={!!expansion} onPress={open}>
       <View style={styles.line}>

@@ -6,33 +6,24 @@ import {BadgeAwardCard} from '#/components/badges/BadgeAwardCard'
 import {PostBody} from '#/components/post/PostBody'
 import {PostControls} from '#/components/post/PostControls'
 import {Touchable} from '#/components/Touchable'
-import {readAward} from '#/nostr/badge'
-import {eventCode, referenceCode} from '#/nostr/codes'
-import type {NostrEvent} from '#/nostr/event'
 import type {Row} from '#/nostr/notificationDigest'
 import {isPost} from '#/nostr/thread'
-import {openCode} from '#/state/navigation'
 import {useEvent} from '#/state/queries/events'
 import {space, TOUCH} from '#/theme'
 
+import {openSubject} from './actions'
 import {Excerpt} from './Excerpt'
 import {Headline} from './Headline'
 import {Face, NewMark, RowFrame} from './RowFrame'
 
 const LINES = 6
 
-/** An award leads to its badge, and a channel message to its room. */
-function codeToOpen(event: NostrEvent): string {
-  const badge = readAward(event)?.definition
-  return badge ? referenceCode(badge) : eventCode(event)
-}
-
 /** A reply, mention, quote, comment, channel reply or badge award. */
 export const ItemRow = memo(function ItemRow({row}: {row: Row}) {
   const {id = '', pubkey = ''} = row.entries[0]?.notice ?? {}
   const query = useEvent(id)
   const {event} = query
-  const open = () => openCode(event ? codeToOpen(event) : referenceCode(id))
+  const open = () => openSubject(id, event)
   const hasControls = !!event && isPost(event)
   return (
     <RowFrame row={row} onPress={open}>

@@ -4,8 +4,8 @@ import {AppState} from 'react-native'
 import {isDefined} from '#/lib/collections'
 import {Signal} from '#/lib/signal'
 import {nowSeconds} from '#/lib/time'
-import {CLOCK_TOLERANCE, type Reference} from '#/nostr/event'
-import {type Notice, ownTarget} from '#/nostr/notification'
+import {CLOCK_TOLERANCE} from '#/nostr/event'
+import {type Notice, type NoticeRule, ownTarget} from '#/nostr/notification'
 import {
   type Day,
   Digest,
@@ -22,13 +22,6 @@ import {Collector} from './collector'
 import {ReadMarks} from './marks'
 import type {Progress} from './source'
 import {IDS_PER_REQUEST} from './withdrawals'
-
-/** Whether something by this person, in these threads and with this text, may be shown. */
-export type NoticeRule = (about: {
-  pubkey: string
-  threads: readonly Reference[]
-  text?: string
-}) => boolean
 
 export type InboxState = {
   days: readonly Day[]
@@ -189,7 +182,7 @@ export class Inbox {
   }
 
   private judge(notice: Notice): Entry | undefined {
-    const {pubkey, target, text, reaction, expires = Infinity} = notice
+    const {target, expires = Infinity} = notice
     const now = nowSeconds()
     const isAhead = notice.at > now + CLOCK_TOLERANCE
     if (isAhead || (expires > now && expires < Infinity)) this.timed.add(notice)
@@ -199,11 +192,7 @@ export class Inbox {
     const {factOf} = this.collector.targets
     const post = target && ownTarget(target, this.session.owner, factOf)
     if (target && !post) return undefined
-    const threads = post
-      ? [post.reference, post.root]
-      : [notice.id, ...(notice.threads ?? [])]
-    const words = text ?? reaction?.split('\n')[0]
-    if (!this.rule?.({pubkey, threads, text: words})) return undefined
+    if (!this.rule?.(notice, post)) return undefined
     return {notice, post: post?.reference, freshness: this.freshnessOf(notice)}
   }
 

@@ -3,13 +3,15 @@ import {useEffect, useSyncExternalStore} from 'react'
 import {Keyboard} from 'react-native'
 import {z} from 'zod'
 
-import {followsAddress, readFollows} from '#/nostr/follows'
+import {Kind} from '#/nostr/kinds'
+import {noticeRule} from '#/nostr/notification'
 
+import {useOwnList} from '../lists'
 import {rootNavigation} from '../navigation'
-import {useStored} from '../queries/events'
 import {type Session, useSession} from '../session'
 import {requireAccount} from '../signIn'
 import {defineRecord} from '../storage/records'
+import {useMuteRule} from '../visibility'
 import {type Inbox, inboxOf, type InboxState} from './inbox'
 
 const followsOnlyRecord = defineRecord('inboxFollowsOnly', z.boolean(), false)
@@ -39,14 +41,11 @@ export function useInboxState<T>(select: (state: InboxState) => T): T {
 /** Runs the account's inbox under its mutes and its follows-only switch. Call it once. */
 export function useRunningInbox(): void {
   const session = useSession()
-  const address = followsAddress(session.owner)
+  const mutes = useMuteRule()
   const followsOnly = useFollowsOnly()
-  const list = useStored(address, store =>
-    followsOnly ? store.get(address) : undefined,
-  )
+  const {tags} = useOwnList(Kind.Follows)
+  const follows = followsOnly ? tags : undefined
   useEffect(() => {
-    if (!session.pubkey) return
-    const follows = new Set(readFollows(list))
-    inboxOf(session).setRule(about => !followsOnly || follows.has(about.pubkey))
-  }, [session, followsOnly, list])
+    if (session.pubkey) inboxOf(session).setRule(noticeRule(mutes, follows))
+  }, [session, mutes, follows])
 }
