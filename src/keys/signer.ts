@@ -10,7 +10,7 @@ import {
   type Template,
 } from '#/nostr/event'
 
-import {MissingSecretError, withSecret} from './keyStore'
+import {withSecret} from './keyStore'
 
 /** Bound to one account. Asynchronous, so that a signer outside the app can take its place. */
 export type Signer = {
@@ -23,8 +23,10 @@ export type Signer = {
 }
 
 export function createSigner(pubkey: string): Signer {
+  // It takes a phone 45 ms to derive, which autosave would pay at every pause. It cannot sign.
+  let conversationKey: Uint8Array | undefined
   const ownKey = (secret: Uint8Array) =>
-    nip44.getConversationKey(secret, pubkey)
+    (conversationKey ??= nip44.getConversationKey(secret, pubkey))
   return {
     pubkey,
     sign: template =>
@@ -33,7 +35,7 @@ export function createSigner(pubkey: string): Signer {
         const event = readEvent(
           finalizeEvent({...cleanTemplate(template), created_at}, secret),
         )
-        if (event?.pubkey !== pubkey) throw new MissingSecretError()
+        if (!event) throw new Error('The template is no valid event')
         return event
       }),
     encrypt: text =>

@@ -1,34 +1,123 @@
 import {create} from 'zustand'
 
-import {type Account, listAccounts, storeAccount} from '#/keys/keyStore'
+import {
+  type Account,
+  changeAccount,
+  finishChanges,
+  listAccounts,
+  recoverAccounts,
+  storeAccount,
+  unlistAccount,
+} from '#/keys/keyStore'
+import {unique} from '#/lib/collections'
+import {createSerialRunner} from '#/lib/serial'
+import {isHex32} from '#/nostr/event'
+import {secretStore} from '#/platform/secretStore'
 
-import {openSession} from './session'
+import {attempt, showSheet, useOverlays} from './overlays'
+import {openSession, useSessionStore} from './session'
 import {changeSettings, getSettings} from './settings'
+import {allowRowsOf, eraseRowsOf, useRows} from './storage/rows'
 
-export const useAccounts = create<{accounts: Account[]}>(() => ({accounts: []}))
+export const useAccounts = create<{
+  accounts: Account[]
+  /** Keys that an earlier installation left in the keychain. */
+  dormant: Account[]
+}>(() => ({accounts: [], dormant: []}))
 
-async function reloadAccounts(): Promise<Account[]> {
-  const accounts = await listAccounts()
-  useAccounts.setState({accounts})
-  return accounts
+/** Keeps a switch from overtaking a removal, or one reading of the list another. */
+const inTurn = createSerialRunner()
+
+const listed = (pubkey: string | null | undefined) =>
+  useAccounts.getState().accounts.find(account => account.pubkey === pubkey)
+
+async function reload(): Promise<void> {
+  const all = await listAccounts()
+  for (const {pubkey} of all) allowRowsOf(pubkey)
+  useAccounts.setState({
+    accounts: all.filter(account => !account.dormant),
+    dormant: all.filter(account => account.dormant),
+  })
 }
 
-/** Opens the session of the account that was last active, else the reader's. */
-export async function resumeAccount(): Promise<void> {
-  const accounts = await reloadAccounts()
-  const {activePubkey} = getSettings()
-  await openSession(
-    accounts.find(account => account.pubkey === activePubkey)?.pubkey,
-  )
-}
-
-export async function switchAccount(pubkey: string): Promise<void> {
-  await changeSettings({activePubkey: pubkey})
+async function activate(pubkey: string | undefined): Promise<void> {
+  await changeSettings({activePubkey: pubkey ?? null})
+  // A retry button or a menu belongs to the account that it was shown for.
+  showSheet(undefined)
+  useOverlays.setState({toast: undefined})
   await openSession(pubkey)
 }
 
-export async function importAccount(secret: Uint8Array): Promise<void> {
-  const pubkey = await storeAccount(secret, 'imported')
-  await reloadAccounts()
-  await switchAccount(pubkey)
+/** The account that was last active, else the first, else none: the reader. */
+const preferredPubkey = () =>
+  (listed(getSettings().activePubkey) ?? useAccounts.getState().accounts[0])
+    ?.pubkey
+
+async function leaveIfUnlisted(): Promise<void> {
+  const pubkey = useSessionStore.getState().session?.pubkey
+  if (pubkey && !listed(pubkey)) await activate(preferredPubkey())
 }
+
+/** Brings storage to a consistent state, however the last run ended, and opens the session. */
+export const resumeAccount = (): Promise<void> =>
+  inTurn(async () => {
+    await finishChanges(eraseRowsOf)
+    const owners = Object.keys(useRows.getState()).map(key => key.split('/')[0])
+    await recoverAccounts(unique(owners).filter(isHex32))
+    // Keys on an installation that has never been used are an earlier one's, and perhaps another person's.
+    if (!getSettings().consentAccepted) {
+      for (const {pubkey} of await listAccounts())
+        await changeAccount(pubkey, {dormant: true})
+    }
+    await reload()
+    await openSession(preferredPubkey())
+  })
+
+/** Makes a stored key the active account, also one that has only just been stored or found. */
+export const switchAccount = (pubkey: string): Promise<void> =>
+  inTurn(async () => {
+    await changeAccount(pubkey, {dormant: undefined})
+    await reload()
+    if (listed(pubkey)) await activate(pubkey)
+  })
+
+/** Adds the account, or mends it if it is listed already, and selects it. Publishes nothing. */
+export async function importAccount(secret: Uint8Array): Promise<void> {
+  await switchAccount(await storeAccount(secret, 'imported'))
+}
+
+export const labelAccount = (pubkey: string, label: string): Promise<void> =>
+  inTurn(async () => {
+    await changeAccount(pubkey, {label})
+    await reload()
+  })
+
+/** Erases the key and everything that the account kept on this device. */
+export const removeAccount = (pubkey: string): Promise<void> =>
+  inTurn(async () => {
+    await unlistAccount(pubkey)
+    await reload()
+    await leaveIfUnlisted()
+    await finishChanges(eraseRowsOf)
+  })
+
+/** What exists only on this device, and would go with the account. */
+export function countUnsent(owner: string): {posts: number; drafts: number} {
+  const keys = Object.keys(useRows.getState())
+  const count = (table: string) =>
+    keys.filter(key => key.startsWith(`${owner}/${table}/`)).length
+  return {posts: count('pending') + count('unsent'), drafts: count('draft')}
+}
+
+/** Another tab may have removed an account that this one has open, and is still saving for. */
+async function followOtherTab(): Promise<void> {
+  const before = useAccounts.getState().accounts
+  await reload()
+  await leaveIfUnlisted()
+  const {accounts, dormant} = useAccounts.getState()
+  const remaining = [...accounts, ...dormant].map(account => account.pubkey)
+  for (const {pubkey} of before)
+    if (!remaining.includes(pubkey)) await eraseRowsOf(pubkey)
+}
+
+secretStore.onChangeElsewhere(() => void attempt(() => inTurn(followOtherTab)))

@@ -1,14 +1,21 @@
 import {t} from '@lingui/core/macro'
 
+import {useAccounts} from './accounts'
 import {go} from './navigation'
-import {ask} from './overlays'
+import {ask, type PromptAction} from './overlays'
 import type {Session} from './session'
 
 export async function promptSignIn(): Promise<void> {
+  const actions: PromptAction<'KeyCreate' | 'KeyImport' | 'Accounts'>[] = [
+    {id: 'KeyCreate', label: t`鍵を作成`, look: 'accent'},
+    {id: 'KeyImport', label: t`鍵をインポート`},
+  ]
+  if (useAccounts.getState().dormant.length > 0)
+    actions.push({id: 'Accounts', label: t`この端末に残っている鍵を使う`})
   const choice = await ask({
     title: t`サインインが必要です`,
-    body: t`投稿やリアクション、通知には鍵が必要です。読むだけなら、このまま使えます。`,
-    actions: [{id: 'KeyImport', label: t`鍵をインポート`, look: 'accent'}],
+    body: t`投稿やリアクション、通知には鍵が必要です。はじめての方は鍵を作成し、ほかのアプリの鍵をお持ちの方はインポートしてください。`,
+    actions,
   })
   if (choice) go(choice)
 }

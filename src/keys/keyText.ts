@@ -1,0 +1,21 @@
+import {nsecEncode} from 'nostr-tools/nip19'
+
+import {fold} from '#/lib/text'
+
+export const NSEC_LENGTH = 63
+
+/** With five, `nsec1` is a group of its own and the rest are easy to count off. */
+export const GROUP_LENGTH = 5
+
+/** Spaces, dashes and the invisible marks that notes apps and mail add when they wrap a line. */
+const SEPARATORS =
+  /[\s\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212\u30fc]/g
+
+/** A key as it was meant, however it was typed. */
+export const compact = (typed: string): string =>
+  fold(typed).replace(SEPARATORS, '')
+
+export const writeNsec = (secret: Uint8Array): string => nsecEncode(secret)
+
+export const groupsOf = (nsec: string): string[] =>
+  nsec.match(new RegExp(`.{1,${GROUP_LENGTH}}`, 'g')) ?? []

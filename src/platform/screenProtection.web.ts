@@ -1,0 +1,2 @@
+/** A page cannot block screenshots. */
+export const protectScreen = () => ({ready: Promise.resolve(), release() {}})

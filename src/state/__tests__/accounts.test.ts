@@ -1,0 +1,270 @@
+import {bytesToHex} from '@noble/hashes/utils.js'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import * as SecureStore from 'expo-secure-store'
+import {z} from 'zod'
+
+import {MissingSecretError} from '#/keys/keyStore'
+import {SecureWriteError} from '#/keys/writeChecked'
+import {person} from '#sandbox/person'
+import {eventually, startRelay, startSession} from '#test/world'
+
+import {
+  countUnsent,
+  importAccount,
+  labelAccount,
+  removeAccount,
+  switchAccount,
+  useAccounts,
+} from '../accounts'
+import {describeError} from '../errors'
+import {showToast, useOverlays} from '../overlays'
+import {pendingTable, publish} from '../publish'
+import {closeSession, useSessionStore} from '../session'
+import {changeSettings} from '../settings'
+import {defineTable} from '../storage/records'
+import {allowRowsOf} from '../storage/rows'
+
+const [aoi, beni] = ['aoi', 'beni'].map(person)
+const drafts = defineTable('draft', z.string())
+const note = content => ({kind: 1, tags: [], content})
+
+const session = () => useSessionStore.getState().session
+const pubkeys = () => useAccounts.getState().accounts.map(a => a.pubkey)
+const secretKey = ({pubkey}) => `kotozute.secret.${pubkey}`
+const keychain = () => JSON.stringify([...SecureStore.entries])
+const storedKeys = async () => (await AsyncStorage.getAllKeys()).join()
+
+const WRITES = [
+  SecureStore.setItemAsync,
+  SecureStore.deleteItemAsync,
+  AsyncStorage.multiSet,
+  AsyncStorage.multiRemove,
+]
+const MOCKS = [...WRITES, SecureStore.getItemAsync]
+const REAL = new Map(MOCKS.map(mock => [mock, mock.getMockImplementation()]))
+const mendStorage = () =>
+  REAL.forEach((real, mock) => mock.mockImplementation(real))
+
+afterEach(() => {
+  mendStorage()
+  for (const {pubkey} of [aoi, beni]) allowRowsOf(pubkey)
+})
+
+/** Runs the action as if the app died after this many writes, then starts it again. True if it got to its end. */
+async function killAfter(writes, action) {
+  let left = writes
+  for (const mock of WRITES) {
+    mock.mockImplementation((...args) =>
+      left-- > 0 ? REAL.get(mock)(...args) : Promise.reject(new Error('dead')),
+    )
+  }
+  await action().catch(() => {})
+  await closeSession().catch(() => {})
+  mendStorage()
+  await startSession()
+  return left >= 0
+}
+
+test('the same key imported twice is one account, selected, and publishes nothing', async () => {
+  const relay = await startRelay()
+  await startSession({relays: [relay], people: [aoi, beni]})
+  await labelAccount(beni.pubkey, '仕事用')
+  await importAccount(beni.secret)
+  expect(pubkeys()).toEqual([aoi.pubkey, beni.pubkey])
+  expect(useAccounts.getState().accounts[1].label).toBe('仕事用')
+  expect((await startSession()).pubkey).toBe(beni.pubkey)
+  expect(relay.published).toEqual([])
+})
+
+test('secrets are stored for this device only, and without requireAuthentication', async () => {
+  await startSession({relays: []})
+  await importAccount(aoi.secret)
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    secretKey(aoi),
+    bytesToHex(aoi.secret),
+    {keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY},
+  )
+})
+
+test('a secret that does not read back is not listed', async () => {
+  await startSession({relays: []})
+  SecureStore.setItemAsync.mockImplementation(async (key, value) =>
+    SecureStore.entries.set(key, key === secretKey(aoi) ? 'garbled' : value),
+  )
+  await expect(importAccount(aoi.secret)).rejects.toThrow(SecureWriteError)
+  await startSession()
+  expect(keychain()).not.toContain(aoi.pubkey)
+})
+
+test('a kill at any write of an import leaves a working account or no trace of it', async () => {
+  const outcomes = new Set()
+  for (let writes = 0, finished = false; !finished; writes++) {
+    await startSession({relays: [], people: [aoi]})
+    finished = await killAfter(writes, () => importAccount(beni.secret))
+    const listed = pubkeys().includes(beni.pubkey)
+    outcomes.add(listed)
+    expect(useAccounts.getState().accounts.every(a => a.hasSecret)).toBe(true)
+    expect(keychain().includes(beni.pubkey)).toBe(listed)
+    expect(pubkeys()).toContain(session().pubkey)
+    await removeAccount(beni.pubkey)
+  }
+  expect(outcomes).toEqual(new Set([false, true]))
+})
+
+test('a kill at any write of a removal leaves the whole account or nothing of it', async () => {
+  const outcomes = new Set()
+  for (let writes = 0, finished = false; !finished; writes++) {
+    allowRowsOf(aoi.pubkey)
+    await startSession({relays: [], people: [aoi, beni]})
+    await drafts.put(aoi.pubkey, 'one', 'sealed')
+    finished = await killAfter(writes, () => removeAccount(aoi.pubkey))
+    const listed = pubkeys().includes(aoi.pubkey)
+    outcomes.add(listed)
+    expect(keychain().includes(aoi.pubkey)).toBe(listed)
+    expect(SecureStore.entries.has(secretKey(aoi))).toBe(listed)
+    expect((await storedKeys()).includes(aoi.pubkey)).toBe(listed)
+    expect(session().pubkey).toBe((listed ? aoi : beni).pubkey)
+  }
+  expect(outcomes).toEqual(new Set([false, true]))
+})
+
+test('removal counts what is unsent, and nothing in flight writes it back', async () => {
+  const relay = await startRelay({intercept: ([type]) => type === 'EVENT'})
+  const old = await startSession({relays: [relay], people: [aoi]})
+  const {event, delivered} = await publish(old, note('届かない'))
+  await drafts.put(aoi.pubkey, 'one', 'sealed')
+  old.cache.remember('lists', 'feed', [event.id])
+  expect(countUnsent(aoi.pubkey)).toEqual({posts: 1, drafts: 1})
+
+  await removeAccount(aoi.pubkey)
+  await delivered
+  await drafts.put(aoi.pubkey, 'late', 'an autosave')
+  await pendingTable.put(aoi.pubkey, event.id, {
+    event,
+    purpose: 'feed',
+    alsoTo: [],
+  })
+  await old.cache.save()
+  expect(await storedKeys()).not.toContain(aoi.pubkey)
+  expect(session().pubkey).toBeUndefined()
+  await expect(old.signer.sign(note('あとから'))).rejects.toThrow(
+    MissingSecretError,
+  )
+
+  await importAccount(aoi.secret)
+  await drafts.put(aoi.pubkey, 'new', 'sealed')
+  expect(drafts.all(aoi.pubkey)).toEqual(['sealed'])
+})
+
+test('switching closes the sockets, and an action begun before it keeps its own key', async () => {
+  const [near, far] = [await startRelay(), await startRelay()]
+  await startSession({relays: [far], people: [beni]})
+  const old = await startSession({relays: [near], people: [aoi]})
+  await (
+    await publish(old, note('あおいです'))
+  ).delivered
+  showToast({message: '投稿失敗', action: {label: '再試行', onPress() {}}})
+
+  const signing = old.signer.sign(note('切り替えの前'))
+  await switchAccount(beni.pubkey)
+  expect((await signing).pubkey).toBe(aoi.pubkey)
+  expect((await old.signer.sign(note('切り替えの後'))).pubkey).toBe(aoi.pubkey)
+  expect(useOverlays.getState().toast).toBeUndefined()
+  await eventually(() => expect(near.connectionCount).toBe(0))
+
+  await (
+    await publish(session(), note('べにです'))
+  ).delivered
+  expect(near.events).toMatchObject([{pubkey: aoi.pubkey}])
+  expect(far.events).toMatchObject([{pubkey: beni.pubkey}])
+})
+
+test.each([
+  ['reads as null', () => SecureStore.entries.delete(secretKey(aoi))],
+  [
+    "is another key's",
+    () => SecureStore.entries.set(secretKey(aoi), bytesToHex(beni.secret)),
+  ],
+  [
+    'throws',
+    () =>
+      SecureStore.getItemAsync.mockImplementation(async key => {
+        if (key === secretKey(aoi)) throw new Error('Could not decrypt')
+        return SecureStore.entries.get(key) ?? null
+      }),
+  ],
+  ['is gone with the whole keychain', () => SecureStore.entries.clear()],
+])(
+  'an account whose secret %s asks for re-import and keeps its data',
+  async (_, lose) => {
+    const relay = await startRelay()
+    await startSession({relays: [relay], people: [aoi]})
+    await drafts.put(
+      aoi.pubkey,
+      'one',
+      await session().signer.encrypt('下書き'),
+    )
+    lose()
+    await startSession()
+    expect(useAccounts.getState().accounts).toMatchObject([
+      {pubkey: aoi.pubkey, hasSecret: false},
+    ])
+    const error = await publish(session(), note('署名')).catch(thrown => thrown)
+    expect(describeError(error)).toContain('もう一度インポート')
+    await expect(session().signer.encrypt('x')).rejects.toThrow(
+      MissingSecretError,
+    )
+    expect(relay.published).toEqual([])
+
+    mendStorage()
+    await importAccount(aoi.secret)
+    expect(useAccounts.getState().accounts).toMatchObject([{hasSecret: true}])
+    expect(await session().signer.decrypt(drafts.get(aoi.pubkey, 'one'))).toBe(
+      '下書き',
+    )
+  },
+)
+
+test('an unreadable index is set aside and rebuilt', async () => {
+  await startSession({relays: [], people: [aoi]})
+  SecureStore.entries.set('kotozute.accounts', '{"v":1,"accou')
+  expect((await startSession()).pubkey).toBe(aoi.pubkey)
+  expect(useAccounts.getState().accounts).toMatchObject([{hasSecret: true}])
+  expect(SecureStore.entries.get('kotozute.accounts.unreadable')).toBe(
+    '{"v":1,"accou',
+  )
+})
+
+test('keys that outlive a reinstall are used only once chosen', async () => {
+  await startSession({relays: [], people: [aoi, beni]})
+  await closeSession()
+  await AsyncStorage.clear()
+  await startSession()
+  await changeSettings({consentAccepted: true})
+  expect((await startSession()).pubkey).toBeUndefined()
+  expect(pubkeys()).toEqual([])
+
+  await switchAccount(beni.pubkey)
+  expect((await session().signer.sign(note(''))).pubkey).toBe(beni.pubkey)
+  expect(useAccounts.getState().dormant).toMatchObject([{pubkey: aoi.pubkey}])
+  await removeAccount(aoi.pubkey)
+  expect(keychain()).not.toContain(aoi.pubkey)
+})
+
+test('a secret in any field of an event is stopped, but can still be saved encrypted', async () => {
+  const relay = await startRelay()
+  const {signer} = await startSession({relays: [relay], people: [aoi, beni]})
+  for (const secret of [aoi.nsec, bytesToHex(beni.secret)]) {
+    for (const template of [
+      note(`控え ${secret}`),
+      {kind: 0, tags: [], content: JSON.stringify({about: `a\n${secret}`})},
+      {kind: 30023, tags: [['title', secret]], content: '本文'},
+    ])
+      await expect(publish(session(), template)).rejects.toThrow(
+        '秘密鍵が含まれて',
+      )
+    expect(await signer.decrypt(await signer.encrypt(secret))).toBe(secret)
+  }
+  expect(relay.published).toEqual([])
+  expect(pendingTable.all(aoi.pubkey)).toEqual([])
+})
