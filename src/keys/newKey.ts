@@ -122,17 +122,15 @@ export async function checkBackup(
   }
 }
 
-/** Turns the checked key into an account. Cut short, it can be run again. Returns the pubkey. */
+/** Turns the checked key into an account. It waits until `setUp` is done, so that a kill leaves the last step to repeat. */
 export const finishNewKey = (
-  prepare: (pubkey: string) => Promise<void>,
-): Promise<string> =>
+  setUp: (pubkey: string) => Promise<void>,
+): Promise<void> =>
   exclusively(async () => {
     const {hex, progress} = await readExisting()
     if (progress.step !== 'name') throw new NewKeyGoneError()
-    const pubkey = await storeAccount(hexToBytes(hex), 'created')
-    await prepare(pubkey)
+    await setUp(await storeAccount(hexToBytes(hex), 'created'))
     await secretStore.remove(NAME)
-    return pubkey
   })
 
 export const discardNewKey = (): Promise<void> =>

@@ -9,6 +9,7 @@ import {View} from 'react-native'
 
 import {IconButton} from '#/components/Button'
 import {Icon} from '#/components/Icon'
+import {RelayListOffer} from '#/components/RelayListOffer'
 import {Divider, Row} from '#/components/Row'
 import {Screen, ScrollBody} from '#/components/Screen'
 import {Text} from '#/components/Text'
@@ -124,13 +125,16 @@ const rowsOf = (accounts: Account[]) =>
   accounts.map(account => <AccountRow key={account.pubkey} account={account} />)
 
 export function AccountsScreen() {
+  const styles = useStyles()
   const {pubkey} = useSession()
   const {accounts, dormant} = useAccounts()
   const active = accounts.find(account => account.pubkey === pubkey)
   const hasNewKey = useHasNewKey()
   return (
     <Screen title={t`アカウント`}>
-      <ScrollBody padded>
+      <ScrollBody>
+<RelayListOffer />
+<View style={styles.body}>
         {dormant.length > 0 && (
           <>
             <Heading>{t`この端末に残っている鍵`}</Heading>
@@ -160,12 +164,13 @@ export function AccountsScreen() {
         />
         {active && <ActiveKeys account={active} />}
         <BrowserWarning />
-      </ScrollBody>
+      </View></ScrollBody>
     </Screen>
   )
 }
 
 const useStyles = themed(colors => ({
+  body: {gap: space.lg, padding: space.xl},
   group: {
     overflow: 'hidden',
     borderWidth: HAIRLINE,

@@ -22,7 +22,7 @@ import {
   readNewKey,
 } from '#/keys/newKey'
 import {createAccount} from '#/state/createAccount'
-import {attempt, confirm, showToast} from '#/state/overlays'
+import {attempt, confirm} from '#/state/overlays'
 import {radius, space, themed} from '#/theme'
 
 import {UNLEARNED_INPUT, VISIBLE_KEY_KEYBOARD} from './MaskedField'
@@ -183,10 +183,7 @@ export function CheckStep({
 
 export function NameStep({onBack}: Back) {
   const typed = useRef('')
-  const finish = useAction(async () => {
-    await createAccount(typed.current.trim())
-    showToast(t`アカウントを作成しました`)
-  })
+  const finish = useAction(() => createAccount(typed.current.trim()))
   return (
     <>
       <Title>{t`名前を決める`}</Title>

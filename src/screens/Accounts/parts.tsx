@@ -2,10 +2,11 @@ import {t} from '@lingui/core/macro'
 import {setStringAsync} from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import type {ReactNode} from 'react'
-import {Platform, View} from 'react-native'
+import {View} from 'react-native'
 
 import {IconButton} from '#/components/Button'
 import {Callout} from '#/components/Callout'
+import {MONOSPACE} from '#/components/markdown/StyledRuns'
 import {Text} from '#/components/Text'
 import {groupsOf} from '#/keys/keyText'
 import {personCode} from '#/nostr/codes'
@@ -146,7 +147,7 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.raised,
   },
   fixedWidth: {
-    fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+    fontFamily: MONOSPACE,
   },
   code: {flex: 1, minWidth: 0, padding: space.md},
   groups: {flexWrap: 'wrap', padding: space.sm},

@@ -170,7 +170,7 @@ test('switching closes the sockets, and an action begun before it keeps its own 
   expect((await signing).pubkey).toBe(aoi.pubkey)
   expect((await old.signer.sign(note('切り替えの後'))).pubkey).toBe(aoi.pubkey)
   expect(useOverlays.getState().toast).toBeUndefined()
-  await eventually(() => expect(near.connectionCount).toBe(0))
+  await eventually(() => expect(near.clients.size).toBe(0))
 
   await (
     await publish(session(), note('べにです'))
