@@ -14,7 +14,11 @@ async function importHere(page, text) {
   await shown(page, 'key-import-submit').click()
 }
 
-test('no secret is stored, sent or logged while keys are created, imported, used, switched and removed', async ({app, page, site}) => {
+test('no secret is stored, sent or logged while keys are created, imported, used, switched and removed', async ({
+  app,
+  page,
+  site,
+}) => {
   site.settings.apiUrl = `${site.origin}/api`
   const leaks = watchForLeaks(page)
   const post = async text => {
@@ -38,7 +42,9 @@ test('no secret is stored, sent or logged while keys are created, imported, used
   for (const text of [hex, `https://example.com/${created}`]) {
     await shown(page, 'compose-text').fill(text)
     await shown(page, 'compose-send').click()
-    await expect(shownText(page, '秘密鍵が含まれているため').first()).toBeVisible()
+    await expect(
+      shownText(page, '秘密鍵が含まれているため').first(),
+    ).toBeVisible()
     await leaks.snapshot()
   }
   for (const text of [created, hex]) {
@@ -70,15 +76,24 @@ test('no secret is stored, sent or logged while keys are created, imported, used
   expect(localStorage.at(-1)).not.toContain(`/${hinata.pubkey}/`)
 })
 
-test('the same search finds a leak planted in each place', async ({app, page, site}) => {
+test('the same search finds a leak planted in each place', async ({
+  app,
+  page,
+  site,
+}) => {
   // A faulty secret store: whenever the app encrypts a key, it also spills it.
   await page.addInitScript(relay => {
     const encrypt = crypto.subtle.encrypt.bind(crypto.subtle)
     crypto.subtle.encrypt = (algorithm, key, data) => {
       const text = new TextDecoder().decode(data)
       if (/^[0-9a-f]{64}$/.test(text)) {
-        const bytes = Uint8Array.from(text.match(/../g), pair => parseInt(pair, 16))
-        localStorage.setItem('spilt', `x${btoa(`?${String.fromCharCode(...bytes)}`)}`)
+        const bytes = Uint8Array.from(text.match(/../g), pair =>
+          parseInt(pair, 16),
+        )
+        localStorage.setItem(
+          'spilt',
+          `x${btoa(`?${String.fromCharCode(...bytes)}`)}`,
+        )
         sessionStorage.setItem('spilt', BigInt(`0x${text}`).toString())
         console.debug({key: [...bytes]})
         location.hash = text.toUpperCase()
@@ -86,11 +101,15 @@ test('the same search finds a leak planted in each place', async ({app, page, si
         const socket = new WebSocket(relay)
         socket.onopen = () => socket.send(document.body.dataset.typed)
         const opening = indexedDB.open('spilt')
-        opening.onupgradeneeded = () => opening.result.createObjectStore('all').put(bytes, 'key')
+        opening.onupgradeneeded = () =>
+          opening.result.createObjectStore('all').put(bytes, 'key')
       }
       return encrypt(algorithm, key, data)
     }
-    addEventListener('input', ({target}) => (document.body.dataset.typed = target.value))
+    addEventListener(
+      'input',
+      ({target}) => (document.body.dataset.typed = target.value),
+    )
   }, site.relays[0].url)
   const leaks = watchForLeaks(page)
   await app.open('/accounts/import')

@@ -6,13 +6,23 @@ import {getPublicKey} from 'nostr-tools/pure'
 import {cast} from '#sandbox/sample/cast'
 
 import {button, expect, shown, shownText, test} from './support/fixtures'
-import {answerCheck, createKey, openAccounts, removeActiveAccount, shownGroups} from './support/keys'
+import {
+  answerCheck,
+  createKey,
+  openAccounts,
+  removeActiveAccount,
+  shownGroups,
+} from './support/keys'
 
 const {hinata, sota, mio, ren} = cast
 const following = page => page.getByRole('tab', {name: 'フォロー中'})
 const published = site => site.relays.flatMap(relay => relay.published)
 
-test('acceptance 3: a created key posts to both feeds, and the detail lists a relay', async ({app, page, site}) => {
+test('acceptance 3: a created key posts to both feeds, and the detail lists a relay', async ({
+  app,
+  page,
+  site,
+}) => {
   await app.open()
   const nsec = await createKey(page, 'はじめ')
   await app.post('テスト')
@@ -27,7 +37,10 @@ test('acceptance 3: a created key posts to both feeds, and the detail lists a re
   )
 })
 
-test('creation returns to the same key and step, and a wrong group makes no account', async ({app, page}) => {
+test('creation returns to the same key and step, and a wrong group makes no account', async ({
+  app,
+  page,
+}) => {
   await app.open()
   await shown(page, 'compose-open').click()
   await expect(button(page, '鍵をインポート')).toBeVisible()
@@ -40,7 +53,10 @@ test('creation returns to the same key and step, and a wrong group makes no acco
   await button(page, '次へ').click()
   await expect(shown(page, 'key-check-input')).toHaveCount(2)
   await page.reload()
-  await answerCheck(page, groups.map(() => 'bbbbb'))
+  await answerCheck(
+    page,
+    groups.map(() => 'bbbbb'),
+  )
   await expect(shownText(page, '一致しません')).toHaveCount(2)
   await expect(page.getByTestId('key-group')).toHaveCount(0)
   await button(page, '戻る').click()
@@ -61,7 +77,10 @@ test('creation returns to the same key and step, and a wrong group makes no acco
   expect(await shownGroups(page)).not.toEqual(groups)
 })
 
-test('acceptance 4: an invalid string shows the error and a hint, and adds no account', async ({app, page}) => {
+test('acceptance 4: an invalid string shows the error and a hint, and adds no account', async ({
+  app,
+  page,
+}) => {
   await app.open('/accounts/import')
   for (const [text, hint] of [
     ['これは鍵ではありません', 'で始まる鍵'],
@@ -72,14 +91,20 @@ test('acceptance 4: an invalid string shows the error and a hint, and adds no ac
     await shown(page, 'key-import-input').fill(text)
     await shown(page, 'key-import-submit').click()
     await expect(shownText(page, hint)).toBeVisible()
-    await expect(page.getByRole('alert')).toHaveText('鍵の形式が正しくありません')
+    await expect(page.getByRole('alert')).toHaveText(
+      '鍵の形式が正しくありません',
+    )
   }
   await app.visit('/accounts')
   await expect(button(page, '鍵を作成')).toBeVisible()
   await expect(shown(page, 'account-row')).toHaveCount(0)
 })
 
-test('an import shows its npub at once, publishes nothing, and offers its own relays', async ({app, page, site}) => {
+test('an import shows its npub at once, publishes nothing, and offers its own relays', async ({
+  app,
+  page,
+  site,
+}) => {
   site.settings.relays = [site.relays[0].url]
   site.seed([
     hinata.sign({kind: 0, content: '{"name":"ひなた"}'}),
@@ -88,8 +113,13 @@ test('an import shows its npub at once, publishes nothing, and offers its own re
   await app.open('/', {as: hinata})
   await app.visit('/accounts/import')
   await expect(shownText(page, 'スマートフォンのアプリより弱く')).toBeVisible()
-  await expect(shown(page, 'key-import-input')).toHaveAttribute('type', 'password')
-  await shown(page, 'key-import-input').fill(` ${Buffer.from(hinata.secret).toString('hex').toUpperCase()} `)
+  await expect(shown(page, 'key-import-input')).toHaveAttribute(
+    'type',
+    'password',
+  )
+  await shown(page, 'key-import-input').fill(
+    ` ${Buffer.from(hinata.secret).toString('hex').toUpperCase()} `,
+  )
   await expect(shown(page, 'key-npub')).toHaveText(hinata.npub)
   await shown(page, 'key-import-submit').click()
   await openAccounts(page)
@@ -100,9 +130,19 @@ test('an import shows its npub at once, publishes nothing, and offers its own re
   expect(published(site)).toEqual([])
 })
 
-test('acceptance 5: switching changes the header avatar and the Following feed', async ({app, page, site}) => {
+test('acceptance 5: switching changes the header avatar and the Following feed', async ({
+  app,
+  page,
+  site,
+}) => {
   const profile = (who, name) =>
-    who.sign({kind: 0, content: JSON.stringify({name, picture: `${site.origin}/sample/avatar/${name}.png`})})
+    who.sign({
+      kind: 0,
+      content: JSON.stringify({
+        name,
+        picture: `${site.origin}/sample/avatar/${name}.png`,
+      }),
+    })
   site.seed([
     profile(hinata, 'hinata'),
     profile(sota, 'sota'),
@@ -112,7 +152,9 @@ test('acceptance 5: switching changes the header avatar and the Following feed',
     ren.sign({content: 'れんの投稿'}),
   ])
   const expectAccount = async (name, text) => {
-    await expect(shown(page, 'account-menu').locator('img').last()).toHaveAttribute('src', new RegExp(`/${name}.png`))
+    await expect(
+      shown(page, 'account-menu').locator('img').last(),
+    ).toHaveAttribute('src', new RegExp(`/${name}.png`))
     await following(page).click()
     await expect(shown(page, 'post')).toHaveText([new RegExp(text)])
   }
@@ -127,7 +169,11 @@ test('acceptance 5: switching changes the header avatar and the Following feed',
   await expectAccount('sota', 'れんの投稿')
 })
 
-test('an account is labelled, and its keys are copied: the secret one only after asking', async ({app, page, context}) => {
+test('an account is labelled, and its keys are copied: the secret one only after asking', async ({
+  app,
+  page,
+  context,
+}) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText())
   await app.open('/accounts', {as: hinata})
@@ -147,7 +193,11 @@ test('an account is labelled, and its keys are copied: the secret one only after
   await expect.poll(clipboard).toBe(hinata.nsec)
 })
 
-test('an exported ncryptsec opens in nostr-tools and on another device, with the right password only', async ({app, page, otherApp}) => {
+test('an exported ncryptsec opens in nostr-tools and on another device, with the right password only', async ({
+  app,
+  page,
+  otherApp,
+}) => {
   const password = 'ながい あいことば'
   await app.open('/accounts', {as: hinata})
   await button(page, '秘密鍵をバックアップ').click()
@@ -157,7 +207,10 @@ test('an exported ncryptsec opens in nostr-tools and on another device, with the
   await shown(page, 'key-export-password').fill('short')
   await expect(page.getByTestId('key-group')).toHaveCount(0)
   await button(page, '書き出す').click()
-  await expect(page.getByRole('alert')).toHaveText(['8文字以上にしてください', 'パスワードが一致しません'])
+  await expect(page.getByRole('alert')).toHaveText([
+    '8文字以上にしてください',
+    'パスワードが一致しません',
+  ])
   await shown(page, 'key-export-password').fill(password)
   await shown(page, 'key-export-again').fill(password)
   await button(page, '書き出す').click()
@@ -176,9 +229,15 @@ test('an exported ncryptsec opens in nostr-tools and on another device, with the
   await expect(shown(other, 'key-npub')).toHaveText(hinata.npub)
 })
 
-test('a costly ncryptsec shows progress and can be cancelled, and one past the limit is refused', async ({app, page, context}) => {
+test('a costly ncryptsec shows progress and can be cancelled, and one past the limit is refused', async ({
+  app,
+  page,
+  context,
+}) => {
   const withCost = cost => {
-    const payload = bech32.fromWords(bech32.decode(nip49.encrypt(hinata.secret, 'x', 1), false).words)
+    const payload = bech32.fromWords(
+      bech32.decode(nip49.encrypt(hinata.secret, 'x', 1), false).words,
+    )
     payload[1] = cost
     return bech32.encode('ncryptsec', bech32.toWords(payload), false)
   }
@@ -191,14 +250,22 @@ test('a costly ncryptsec shows progress and can be cancelled, and one past the l
   const devtools = await context.newCDPSession(page)
   await devtools.send('Emulation.setCPUThrottlingRate', {rate: 10})
   await shown(page, 'key-import-submit').click()
-  await expect(shown(page, 'key-progress')).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/)
+  await expect(shown(page, 'key-progress')).toHaveAttribute(
+    'aria-valuenow',
+    /^[1-9]\d?$/,
+  )
   const {x, y} = await button(page, 'キャンセル').boundingBox()
   await page.mouse.click(x + 20, y + 20)
   await expect(shown(page, 'key-import-submit')).toBeEnabled()
   await expect(page.getByRole('alert')).toHaveCount(0)
 })
 
-test('removal warns, names what is unsent, offers a backup, and ends in reader mode in every tab', async ({app, page, site, context}) => {
+test('removal warns, names what is unsent, offers a backup, and ends in reader mode in every tab', async ({
+  app,
+  page,
+  site,
+  context,
+}) => {
   await app.open('/', {as: hinata})
   for (const relay of site.relays) relay.switches.refuse = 'blocked: no'
   await app.post('届かない投稿')

@@ -9,7 +9,9 @@ export async function shownGroups(page) {
 export async function answerCheck(page, groups) {
   await expect(shown(page, 'key-check-input')).toHaveCount(2)
   for (const input of await shown(page, 'key-check-input').all())
-    await input.fill(groups[parseInt(await input.getAttribute('aria-label')) - 1])
+    await input.fill(
+      groups[parseInt(await input.getAttribute('aria-label')) - 1],
+    )
   await button(page, '次へ').click()
 }
 

@@ -7,7 +7,9 @@ function spellings(secret: Uint8Array) {
   const hex = bytes.toString('hex')
   const base64 = (source: Buffer) =>
     [0, 1, 2].flatMap(shift =>
-      (['base64', 'base64url'] as const).map(name => source.subarray(shift, shift + 24).toString(name)),
+      (['base64', 'base64url'] as const).map(name =>
+        source.subarray(shift, shift + 24).toString(name),
+      ),
     )
   return {
     nsec: [nsec.slice(5, 25), nsec.slice(35, 55)],
@@ -37,7 +39,9 @@ async function dumpStorage() {
     const database = await result(indexedDB.open(name))
     for (const storeName of database.objectStoreNames) {
       const store = database.transaction(storeName).objectStore(storeName)
-      stored.push(await Promise.all([result(store.getAllKeys()), result(store.getAll())]))
+      stored.push(
+        await Promise.all([result(store.getAllKeys()), result(store.getAll())]),
+      )
     }
     database.close()
   }
@@ -65,19 +69,35 @@ export function watchForLeaks(page) {
     socket.on('framesent', ({payload}) => record('frames', payload))
   })
   page.on('request', request =>
-    record('requests', [request.url(), JSON.stringify(request.headers()), request.postDataBuffer()?.toString('latin1')].join('\n')),
+    record(
+      'requests',
+      [
+        request.url(),
+        JSON.stringify(request.headers()),
+        request.postDataBuffer()?.toString('latin1'),
+      ].join('\n'),
+    ),
   )
   page.on('framenavigated', frame => record('urls', frame.url()))
   page.on('pageerror', error => record('console', error.stack))
   page.on('console', message => {
     record('console', message.text())
     for (const argument of message.args())
-      logging.push(argument.evaluate(value => JSON.stringify(value)).then(text => record('console', text), () => {}))
+      logging.push(
+        argument
+          .evaluate(value => JSON.stringify(value))
+          .then(
+            text => record('console', text),
+            () => {},
+          ),
+      )
   })
 
   /** Storage changes, so it is read after every step. */
   async function snapshot() {
-    for (const [place, text] of Object.entries(await page.evaluate(dumpStorage)))
+    for (const [place, text] of Object.entries(
+      await page.evaluate(dumpStorage),
+    ))
       record(place, text)
   }
 

@@ -133,38 +133,39 @@ export function AccountsScreen() {
   return (
     <Screen title={t`アカウント`}>
       <ScrollBody>
-<RelayListOffer />
-<View style={styles.body}>
-        {dormant.length > 0 && (
-          <>
-            <Heading>{t`この端末に残っている鍵`}</Heading>
-            <Paragraph>{t`アプリを入れ直す前に使っていた鍵です。選ぶと、もう一度使えます。`}</Paragraph>
-            <Group rows={rowsOf(dormant)} />
-          </>
-        )}
-        {accounts.length === 0 && (
-          <Paragraph>{t`いまは読むだけのモードです。鍵を作成するかインポートすると、投稿やフォローができます。メールアドレスや電話番号は要りません。`}</Paragraph>
-        )}
-        <Group
-          rows={[
-            ...rowsOf(accounts),
-            <Row
-              key="create"
-              icon={Plus}
-              label={hasNewKey ? t`鍵の作成を続ける` : t`鍵を作成`}
-              onPress={() => go('KeyCreate')}
-            />,
-            <Row
-              key="import"
-              icon={Import}
-              label={t`鍵をインポート`}
-              onPress={() => go('KeyImport')}
-            />,
-          ]}
-        />
-        {active && <ActiveKeys account={active} />}
-        <BrowserWarning />
-      </View></ScrollBody>
+        <RelayListOffer />
+        <View style={styles.body}>
+          {dormant.length > 0 && (
+            <>
+              <Heading>{t`この端末に残っている鍵`}</Heading>
+              <Paragraph>{t`アプリを入れ直す前に使っていた鍵です。選ぶと、もう一度使えます。`}</Paragraph>
+              <Group rows={rowsOf(dormant)} />
+            </>
+          )}
+          {accounts.length === 0 && (
+            <Paragraph>{t`いまは読むだけのモードです。鍵を作成するかインポートすると、投稿やフォローができます。メールアドレスや電話番号は要りません。`}</Paragraph>
+          )}
+          <Group
+            rows={[
+              ...rowsOf(accounts),
+              <Row
+                key="create"
+                icon={Plus}
+                label={hasNewKey ? t`鍵の作成を続ける` : t`鍵を作成`}
+                onPress={() => go('KeyCreate')}
+              />,
+              <Row
+                key="import"
+                icon={Import}
+                label={t`鍵をインポート`}
+                onPress={() => go('KeyImport')}
+              />,
+            ]}
+          />
+          {active && <ActiveKeys account={active} />}
+          <BrowserWarning />
+        </View>
+      </ScrollBody>
     </Screen>
   )
 }

@@ -22,13 +22,16 @@ const mockClipboard = {
   setStringAsync: jest.fn(async text => ((mockClipboard.text = text), true)),
   getStringAsync: jest.fn(async () => mockClipboard.text),
 }
-jest.mock('../../../../node_modules/expo-clipboard/src/ExpoClipboard', () => ({
-  __esModule: true,
-  default: {
-    setStringAsync: (...args) => mockClipboard.setStringAsync(...args),
-    getStringAsync: () => mockClipboard.getStringAsync(),
-  },
-}))
+jest.mock(
+  '../../../../node_modules/expo-clipboard/build/ExpoClipboard',
+  () => ({
+    __esModule: true,
+    default: {
+      setStringAsync: (...args) => mockClipboard.setStringAsync(...args),
+      getStringAsync: () => mockClipboard.getStringAsync(),
+    },
+  }),
+)
 jest.mock('expo-local-authentication', () => ({
   SecurityLevel: {NONE: 0, SECRET: 1},
   getEnrolledLevelAsync: jest.fn(),
@@ -56,6 +59,14 @@ const emit = (type, value?) =>
 
 const press = async name =>
   fireEvent.press(await screen.findByRole('button', {name}))
+/** Presses a sheet's button. iOS acts on it only once the sheet reports that it has gone. */
+async function choose(name) {
+  let modal = await screen.findByRole('button', {name})
+  while (!modal.props.onDismiss) modal = modal.parent
+  const {onDismiss} = modal.props
+  await press(name)
+  await act(async () => onDismiss())
+}
 const shownKey = async () =>
   (await screen.findAllByTestId('key-group'))
     .map(group => group.props.children)
@@ -77,7 +88,10 @@ const device = async () => ({relays: [await startRelay()], people: [hinata]})
 
 test('acceptance 10: after the device lock, the key is copied as sensitive, or local and expiring', async () => {
   await renderApp(await device(), 'Accounts')
-  Lock.authenticateAsync.mockResolvedValueOnce({success: false, error: 'lockout'})
+  Lock.authenticateAsync.mockResolvedValueOnce({
+    success: false,
+    error: 'lockout',
+  })
   await press('秘密鍵をコピー')
   await screen.findByText(/本人確認ができませんでした/)
   expect(mockClipboard.setStringAsync).not.toHaveBeenCalled()
@@ -97,7 +111,10 @@ test('acceptance 10: after the device lock, the key is copied as sensitive, or l
 
 test('the key shows only after the lock, on a protected screen, and hides on leaving', async () => {
   await renderApp(await device(), 'KeyShow', {code: hinata.npub})
-  Lock.authenticateAsync.mockResolvedValueOnce({success: false, error: 'user_cancel'})
+  Lock.authenticateAsync.mockResolvedValueOnce({
+    success: false,
+    error: 'user_cancel',
+  })
   await press('秘密鍵を表示')
   expect(Capture.state).toEqual(PROTECTED)
   expect(screen.queryByTestId('key-group')).toBeNull()
@@ -111,18 +128,28 @@ test('the key shows only after the lock, on a protected screen, and hides on lea
   await shownKey()
   await press('パスワード付きで書き出す')
   for (const name of ['password', 'again'])
-    await fireEvent.changeText(await screen.findByTestId(`key-export-${name}`), 'ながいあいことば')
+    await fireEvent.changeText(
+      await screen.findByTestId(`key-export-${name}`),
+      'ながいあいことば',
+    )
   expect(Capture.state).toEqual(PROTECTED)
-  Lock.authenticateAsync.mockResolvedValueOnce({success: false, error: 'lockout'})
+  Lock.authenticateAsync.mockResolvedValueOnce({
+    success: false,
+    error: 'lockout',
+  })
   await press('書き出す')
   await screen.findByText(/本人確認ができませんでした/)
   expect(JSON.stringify(rootNavigation.getRootState())).not.toContain('nsec')
 
   await act(async () => rootNavigation.goBack())
   await screen.findByRole('button', {name: '秘密鍵を表示'})
-  expect(screen.queryByTestId('key-group', {includeHiddenElements: true})).toBeNull()
+  expect(
+    screen.queryByTestId('key-group', {includeHiddenElements: true}),
+  ).toBeNull()
   await act(async () => rootNavigation.goBack())
-  await eventually(() => expect(Capture.state).toEqual({blocked: false, blurred: false}))
+  await eventually(() =>
+    expect(Capture.state).toEqual({blocked: false, blurred: false}),
+  )
 })
 
 test('a key made before a kill returns at its step, and its name outlasts being offline', async () => {
@@ -140,19 +167,28 @@ test('a key made before a kill returns at its step, and its name outlasts being 
   expect(Capture.state).toEqual(PROTECTED)
   await press('次へ')
   for (const input of await screen.findAllByTestId('key-check-input')) {
-    const number = parseInt(input.props['aria-label'] ?? input.props.accessibilityLabel)
+    const number = parseInt(
+      input.props['aria-label'] ?? input.props.accessibilityLabel,
+    )
     await fireEvent.changeText(input, groupsOf(nsec)[number - 1])
   }
   await press('次へ')
-  await fireEvent.changeText(await screen.findByTestId('key-create-name'), 'あたらしい人')
+  await fireEvent.changeText(
+    await screen.findByTestId('key-create-name'),
+    'あたらしい人',
+  )
   await press('完了')
   await screen.findByTestId('compose-open')
-  await eventually(() => expect(SecureStore.entries.has('kotozute.unconfirmed')).toBe(false))
+  await eventually(() =>
+    expect(SecureStore.entries.has('kotozute.unconfirmed')).toBe(false),
+  )
   expect(relay.published).toEqual([])
 
   await act(async () => useOnline.setState(true, true))
   await eventually(() =>
-    expect(relay.events.find(event => event.kind === 0).content).toContain('あたらしい人'),
+    expect(relay.events.find(event => event.kind === 0).content).toContain(
+      'あたらしい人',
+    ),
   )
 })
 
@@ -163,11 +199,14 @@ test('a missing secret asks for re-import, which takes a pasted ncryptsec', asyn
   SecureStore.entries.clear()
   await render(<App />)
   await screen.findByText('秘密鍵を読み出せません')
-  await press('鍵をインポート')
-  await dismissSheet()
+  await choose('鍵をインポート')
 
   const input = await screen.findByTestId('key-import-input')
-  expect(input.props).toMatchObject({secureTextEntry: true, autoCorrect: false, autoComplete: 'off'})
+  expect(input.props).toMatchObject({
+    secureTextEntry: true,
+    autoCorrect: false,
+    autoComplete: 'off',
+  })
   await press('秘密鍵を表示')
   expect(screen.getByTestId('key-import-input').props).toMatchObject({
     secureTextEntry: false,
@@ -175,10 +214,15 @@ test('a missing secret asks for re-import, which takes a pasted ncryptsec', asyn
   })
   mockClipboard.text = encrypt(hinata.secret, 'あいことば', 4)
   await press('貼り付け')
-  await fireEvent.changeText(await screen.findByTestId('key-import-password'), 'あいことば')
+  await fireEvent.changeText(
+    await screen.findByTestId('key-import-password'),
+    'あいことば',
+  )
   await fireEvent.press(screen.getByTestId('key-import-submit'))
   await screen.findByTestId('compose-open')
-  expect(useAccounts.getState().accounts).toMatchObject([{pubkey: hinata.pubkey, hasSecret: true}])
+  expect(useAccounts.getState().accounts).toMatchObject([
+    {pubkey: hinata.pubkey, hasSecret: true},
+  ])
 })
 
 test('after a reinstall, the keys still in the keychain are offered back', async () => {
@@ -186,11 +230,12 @@ test('after a reinstall, the keys still in the keychain are offered back', async
   await render(<App />)
   await fireEvent.press(await screen.findByTestId('consent-agree'))
   await fireEvent.press(screen.getByTestId('consent-continue'))
-  await press('鍵を確認')
-  await dismissSheet()
+  await choose('鍵を確認')
   await screen.findByTestId('dormant-key')
   expect(useAccounts.getState().accounts).toEqual([])
   await press(/に切り替える/)
   await screen.findByText(/に切り替えました/)
-  expect(useAccounts.getState().accounts).toMatchObject([{pubkey: hinata.pubkey}])
+  expect(useAccounts.getState().accounts).toMatchObject([
+    {pubkey: hinata.pubkey},
+  ])
 })
