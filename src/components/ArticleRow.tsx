@@ -8,6 +8,7 @@ import {readArticle, SUMMARY_TOPIC} from '#/nostr/article'
 import {personCode} from '#/nostr/codes'
 import {type NostrEvent, referenceOf} from '#/nostr/event'
 import {findDeletions} from '#/nostr/lookups'
+import {contentWarningOf} from '#/nostr/note'
 import {go, openEvent} from '#/state/navigation'
 import {useLookup} from '#/state/queries/events'
 import {HAIRLINE, radius, space, themed, TOUCH} from '#/theme'
@@ -29,6 +30,7 @@ export const ArticleRow = memo(function ArticleRow({
   useLookup(findDeletions, referenceOf(event), 'article')
   const article = readArticle(event)
   const {title, summary, image} = article
+  const warned = contentWarningOf(event) !== undefined
   const topics = [
     ...(article.isSummary ? [SUMMARY_TOPIC] : []),
     ...article.topics,
@@ -57,13 +59,13 @@ export const ArticleRow = memo(function ArticleRow({
           <Text testID="article-row-title" bold size={18} numberOfLines={3}>
             {truncate(title, 200) || t`無題`}
           </Text>
-          {!!summary && (
+          {(warned || !!summary) && (
             <Text color="secondary" leading="post" numberOfLines={2}>
-              {truncate(summary, 200)}
+              {warned ? t`閲覧注意の記事です` : truncate(summary, 200)}
             </Text>
           )}
         </View>
-        {!!image && (
+        {!!image && !warned && (
           <Thumbnail
             url={image}
             size={72}

@@ -3,7 +3,7 @@ import type {Paths} from './paths'
 export type ArticleRoutes = {
   /** `author` is an npub. */
   Articles: {tag?: string; author?: string} | undefined
-  /** `code` is the naddr of the article to update; `draft` is a draft's id. */
+  /** `code` is the naddr of the article to update or of a draft on relays; `draft` is a local draft's id. */
   ArticleEditor: {code?: string; draft?: string} | undefined
 }
 

@@ -1,3 +1,9 @@
 import type {Screens} from '#/lib/routes'
 
-export const articleScreens: Screens = {}
+import {ArticlesScreen} from './ArticlesScreen'
+import {EditorScreen} from './EditorScreen'
+
+export const articleScreens: Screens = {
+  Articles: {component: ArticlesScreen},
+  ArticleEditor: {component: EditorScreen, fullScreen: true},
+}

@@ -7,7 +7,7 @@ import type {EventStore} from '#/relay/eventStore'
 
 import type {Purpose} from '../relays'
 import {useSession} from '../session'
-import {loadEvent} from './events'
+import {loadEvent, loadUntilAnswered} from './events'
 
 /** `useEvent` for many: those found and not deleted, in the order asked. Compared by value. */
 export function useEvents(
@@ -20,8 +20,10 @@ export function useEvents(
   const references = useMemo(() => JSON.parse(json) as Reference[], [json])
 
   useEffect(() => {
-    for (const reference of references)
-      void loadEvent(session, reference, purpose)
+    const stops = references.map(reference =>
+      loadUntilAnswered(session, () => loadEvent(session, reference, purpose)),
+    )
+    return () => stops.forEach(stop => stop())
   }, [session, references, purpose])
 
   const subscribe = useCallback(

@@ -1,0 +1,66 @@
+import {createSerialRunner} from '#/lib/serial'
+import {nowSeconds} from '#/lib/time'
+import {blankDraftTemplate, holdsArticle, isLegacyDraft} from '#/nostr/draft'
+import {type NostrEvent, referenceOf} from '#/nostr/event'
+
+import {fetchNewest} from '../newest'
+import {publish, requestDeletion} from '../publish'
+import type {Session} from '../session'
+import {
+  draftCopies,
+  type DraftEntry,
+  keepCopy,
+  type LocalDraft,
+  localDrafts,
+  removeIfUnchanged,
+} from './tables'
+
+/** The newest version of a relay draft, counting this device's copy. */
+export function fetchDraft(session: Session, address: string) {
+  const copy = draftCopies.get(session.owner, address)
+  if (copy) session.pool.store.add(copy)
+  return fetchNewest(session, address, 'article')
+}
+
+async function erase(session: Session, draft: NostrEvent): Promise<void> {
+  if (isLegacyDraft(draft)) {
+    await requestDeletion(session, [draft], 'article')
+    return draftCopies.remove(session.owner, referenceOf(draft))
+  }
+  const {event} = await publish(
+    session,
+    blankDraftTemplate(draft, nowSeconds()),
+    {purpose: 'article', alsoTo: session.pool.store.seenOn(draft.id)},
+  )
+  await keepCopy(event)
+}
+
+/** Deletes the relay draft that a text continues, unless it has been changed elsewhere. */
+export async function eraseOrigin(
+  session: Session,
+  {address, known}: Pick<LocalDraft, 'address' | 'known'>,
+): Promise<void> {
+  if (!address) return
+  const {event} = await fetchDraft(session, address)
+  if (event && holdsArticle(event) && known.includes(event.id))
+    await erase(session, event)
+}
+
+const inTurn = createSerialRunner()
+
+/** Deletes a text from this device and the relays. */
+export const discardLocal = (session: Session, id: string): Promise<void> =>
+  inTurn(async () => {
+    const local = localDrafts.get(session.owner, id)
+    if (!local) return
+    await eraseOrigin(session, local)
+    await removeIfUnchanged(session.owner, local)
+  })
+
+export const deleteDraft = (
+  session: Session,
+  entry: DraftEntry,
+): Promise<void> =>
+  entry.local
+    ? discardLocal(session, entry.local.id)
+    : erase(session, entry.event)

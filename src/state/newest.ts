@@ -1,0 +1,50 @@
+import {t} from '@lingui/core/macro'
+
+import type {NostrEvent, Template} from '#/nostr/event'
+import {isNewer, referenceOf} from '#/nostr/event'
+import {findEvents} from '#/nostr/lookups'
+
+import {assertOnline} from './online'
+import {confirm} from './overlays'
+import {publish} from './publish'
+import {chosenRelays, type Purpose} from './relays'
+import type {Session} from './session'
+
+/** Asks afresh for the version at an address, before it is replaced. `answered` is false if no relay did. */
+export async function fetchNewest(
+  {owner, pool}: Session,
+  address: string,
+  purpose: Purpose,
+): Promise<{event: NostrEvent | undefined; answered: boolean}> {
+  assertOnline()
+  const {complete} = await pool.query(
+    chosenRelays(owner, purpose),
+    findEvents([address]),
+  )
+  return {event: pool.store.get(address), answered: complete.length > 0}
+}
+
+export const confirmOverwrite = (): Promise<boolean> =>
+  confirm({
+    title: t`公開中の内容を上書きしますか？`,
+    body: t`編集を始めたあとに更新されています。上書きすると、その変更は失われます。`,
+    label: t`上書き`,
+    destructive: true,
+  })
+
+/** Publishes a new set or badge, or an edit of `opened` built on its newest version. Nothing unless a relay took it. */
+export async function publishVersion(
+  session: Session,
+  opened: NostrEvent | undefined,
+  build: (previous: NostrEvent | undefined) => Template,
+): Promise<NostrEvent | undefined> {
+  const newest =
+    opened && (await fetchNewest(session, referenceOf(opened), 'feed')).event
+  const changed = newest && isNewer(newest, opened)
+  if (changed && !(await confirmOverwrite())) return undefined
+  const {event, delivered} = await publish(
+    session,
+    build(changed ? newest : opened),
+  )
+  return (await delivered) ? event : undefined
+}
