@@ -1,14 +1,14 @@
-import {unique} from '#/lib/collections'
+import {getOrCreate, unique} from '#/lib/collections'
 import {webUrl} from '#/lib/url'
 
 import {
   isHex32,
   makeAddress,
-  newestFirst,
   type NostrEvent,
   parseAddress,
   referenceOf,
   stampAfter,
+  type Tag,
   tagValue,
   tagValues,
   type Template,
@@ -66,15 +66,31 @@ export function isAwardTo(
   )
 }
 
+export type Holder = {pubkey: string; awards: NostrEvent[]}
+
+/** Everyone whom these events award the badge, once each. */
+export function holdersOf(
+  definition: string,
+  events: readonly NostrEvent[],
+): Holder[] {
+  const byPerson = new Map<string, NostrEvent[]>()
+  for (const event of events) {
+    const award = readAward(event)
+    if (award?.definition !== definition) continue
+    for (const pubkey of award.recipients)
+      getOrCreate(byPerson, pubkey, () => []).push(event)
+  }
+  return [...byPerson].map(([pubkey, awards]) => ({pubkey, awards}))
+}
+
 /** Where a person's badges are listed: the current address, then the one that older clients use. */
 export const wornListAddresses = (pubkey: string): string[] => [
   makeAddress(Kind.ProfileBadges, pubkey),
   makeAddress(Kind.LegacyProfileBadges, pubkey, 'profile_badges'),
 ]
 
-/** The pairs in the newest of a person's lists. Each award has still to be checked with `isAwardTo`. */
-export function readWornBadges(lists: readonly NostrEvent[]): WornBadge[] {
-  const tags = [...lists].sort(newestFirst)[0]?.tags ?? []
+/** The pairs in a person's list. Each award has still to be checked with `isAwardTo`. */
+export function readWornBadges({tags}: {tags: readonly Tag[]}): WornBadge[] {
   const pairs = new Map<string, WornBadge>()
   tags.forEach(([name, definition = ''], i) => {
     const [next, award] = tags[i + 1] ?? []
@@ -123,9 +139,9 @@ export const awardTemplate = (
   ],
 })
 
-export const badgesFilter = (issuer: string): Filter => ({
+export const badgesFilter = (issuer?: string): Filter => ({
   kinds: [Kind.BadgeDefinition],
-  authors: [issuer],
+  ...(issuer && {authors: [issuer]}),
 })
 
 export const awardsOfFilter = ({address, issuer}: Badge): Filter => ({

@@ -42,7 +42,7 @@ export const emojiListAddress = (pubkey: string): string =>
   makeAddress(Kind.EmojiList, pubkey)
 
 /** A person's single emoji, and the addresses of the sets they use. */
-export function readEmojiList(list: {tags: readonly Tag[]} = {tags: []}): {
+export function readEmojiList(list: {tags: readonly Tag[]}): {
   emoji: CustomEmoji[]
   sets: string[]
 } {

@@ -10,6 +10,7 @@ import {HAIRLINE, radius, space, themed} from '#/theme'
 
 import {Text} from '../Text'
 import {BadgeSummary} from './BadgeSummary'
+import {WearButton} from './WearButton'
 
 /** The badge that an award gives. Nothing for an award that is malformed or revoked. */
 export function BadgeAwardCard({event}: {event: NostrEvent}) {
@@ -27,6 +28,7 @@ export function BadgeAwardCard({event}: {event: NostrEvent}) {
       {badge && definition && isVisible(definition) ? (
         <>
           <BadgeSummary badge={badge} />
+          <WearButton award={event} />
         </>
       ) : (
         <Text color="secondary">{absence}</Text>

@@ -1,3 +1,13 @@
 import type {Screens} from '#/lib/routes'
 
-export const badgeScreens: Screens = {}
+import {AwardScreen} from './AwardScreen'
+import {BadgeEditorScreen} from './BadgeEditorScreen'
+import {BadgeScreen} from './BadgeScreen'
+import {BadgesScreen} from './BadgesScreen'
+
+export const badgeScreens: Screens = {
+  Badges: {component: BadgesScreen},
+  Badge: {component: BadgeScreen},
+  BadgeEditor: {component: BadgeEditorScreen, fullScreen: true},
+  BadgeAward: {component: AwardScreen, fullScreen: true},
+}

@@ -1,3 +1,13 @@
 import type {Screens} from '#/lib/routes'
 
-export const emojiScreens: Screens = {}
+import {AddEmojiScreen} from './AddEmojiScreen'
+import {EmojiScreen} from './EmojiScreen'
+import {SetEditorScreen} from './SetEditorScreen'
+import {SetScreen} from './SetScreen'
+
+export const emojiScreens: Screens = {
+  Emoji: {component: EmojiScreen},
+  EmojiSet: {component: SetScreen},
+  EmojiSetEditor: {component: SetEditorScreen, fullScreen: true},
+  EmojiAdd: {component: AddEmojiScreen, fullScreen: true},
+}

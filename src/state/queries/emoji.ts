@@ -2,17 +2,17 @@ import {t} from '@lingui/core/macro'
 import {useEffect, useMemo} from 'react'
 
 import type {CustomEmoji} from '#/nostr/customEmoji'
-import {emojiListAddress, readEmojiList, readEmojiSet} from '#/nostr/emojiSet'
+import {readEmojiList, readEmojiSet} from '#/nostr/emojiSet'
+import {Kind} from '#/nostr/kinds'
 
+import {useOwnList} from '../lists'
 import {useSession} from '../session'
-import {useEvent} from './events'
 import {useEvents} from './eventSet'
 
 /** The account's single emoji and the addresses of the sets it uses. */
 export function useEmojiList() {
-  const {pubkey} = useSession()
-  const {event} = useEvent(pubkey && emojiListAddress(pubkey))
-  return useMemo(() => readEmojiList(event), [event])
+  const list = useOwnList(Kind.EmojiList)
+  return useMemo(() => readEmojiList(list), [list])
 }
 
 /** What the pickers offer: the account's single emoji, then each set it uses. No group is empty. */
