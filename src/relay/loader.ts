@@ -1,4 +1,5 @@
 import {getOrCreate} from '#/lib/collections'
+import {Signal} from '#/lib/signal'
 import type {Lookup} from '#/nostr/lookups'
 
 import type {Outcome} from './connection'
@@ -14,6 +15,7 @@ const MOST_REMEMBERED = 5000
 
 /** Gathers the look-ups of visible rows into one request for each relay. Results go to the store. */
 export class Loader {
+  readonly forgotten = new Signal()
   private readonly batches = new Map<string, Batch>()
   private readonly results = new Map<Lookup, Map<string, Result>>()
 
@@ -50,9 +52,10 @@ export class Loader {
     return done
   }
 
-  /** Makes the next look-ups ask again, as after a pull to refresh. */
+  /** Makes look-ups ask again, as after a pull to refresh. */
   forget(): void {
     this.results.clear()
+    this.forgotten.emit()
   }
 
   private openBatch(relayKey: string, relays: readonly string[]): Batch {

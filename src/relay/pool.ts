@@ -187,6 +187,15 @@ export class RelayPool {
     )
   }
 
+  /** Hangs up on every other relay. A later request to one dials it anew. */
+  keepOnly(relays: readonly string[]): void {
+    for (const [url, connection] of [...this.connections]) {
+      if (relays.includes(url)) continue
+      this.connections.delete(url)
+      connection.close()
+    }
+  }
+
   wake(): void {
     for (const connection of this.connections.values()) connection.wake()
   }

@@ -7,13 +7,19 @@ type Check = {
   event: NostrEvent
   relay: string
   waiting: Done[]
+  urgent?: boolean
   taken?: boolean
 }
 
 /** A slice aims at this, which leaves room for a slow one within 50 ms. */
-const SLICE_MS = 32
-const FIRST_BATCH = 8
-const LARGEST_BATCH = 256
+const SLICE_MS = 30
+/** What a batch costs, in units of one more event by an author it already has. */
+const COST = {batch: 6, author: 1.3, event: 1}
+const FIRST_BUDGET = 24
+const LARGEST_BUDGET = 512
+/** A backlog longer than this is no first screen, so its order gives way to grouping by author. */
+const MOST_IN_ORDER = 128
+const LOOK_AHEAD = 2000
 
 type Options = {
   /** Events that nostr-tools must judge by itself. */
@@ -27,9 +33,9 @@ export class VerifyQueue {
   /** How many events have been checked; copies that wait on one check count once. */
   checked = 0
   private readonly byId = new Map<string, Check[]>()
-  private readonly urgent: Check[] = []
-  private readonly background: Check[] = []
-  private batchSize = FIRST_BATCH
+  private urgent: Check[] = []
+  private background: Check[] = []
+  private budget = FIRST_BUDGET
   private timer?: ReturnType<typeof setTimeout>
 
   constructor(private readonly options: Options) {}
@@ -45,8 +51,9 @@ export class VerifyQueue {
     let check = copies.find(other => isSameEvent(other.event, event))
     if (!check) copies.push((check = {event, relay, waiting: []}))
     check.waiting.push(done)
-    if (!background) this.urgent.push(check)
-    else if (check.waiting.length === 1) this.background.push(check)
+    if (background && check.waiting.length === 1) this.background.push(check)
+    if (!background && !check.urgent) this.urgent.push(check)
+    check.urgent ||= !background
     this.schedule()
   }
 
@@ -68,50 +75,60 @@ export class VerifyQueue {
   }
 
   private runSlice(): void {
-    const batch = this.take(
-      this.urgent.length > 0 ? this.urgent : this.background,
+    const {batch, cost} = this.fill(
+      this.candidates(this.urgent.length > 0 ? this.urgent : this.background),
     )
+    for (const check of batch) check.taken = true
+    this.urgent = this.urgent.filter(check => !check.taken)
+    this.background = this.background.filter(check => !check.taken)
+
     const events = batch.map(check => check.event)
-    if (!events[0]) return
-    const critical = this.options.isCritical(events[0])
+    const critical = events.some(this.options.isCritical)
     const started = performance.now()
-    const verdicts = critical ? [verifyOne(events[0])] : verifyEvents(events)
-    const elapsed = performance.now() - started
-    if (!critical && (batch.length === this.batchSize || elapsed > SLICE_MS)) {
-      const fitting = Math.floor(
-        (batch.length * SLICE_MS) / Math.max(elapsed, 1),
-      )
-      this.batchSize = Math.max(
-        2,
-        Math.min(fitting, batch.length * 2, LARGEST_BATCH),
+    const verdicts = critical ? events.map(verifyOne) : verifyEvents(events)
+    const elapsed = Math.max(1, performance.now() - started)
+    if (!critical && (cost > this.budget / 2 || elapsed > SLICE_MS)) {
+      this.budget = Math.min(
+        (cost * SLICE_MS) / elapsed,
+        cost * 2,
+        LARGEST_BUDGET,
       )
     }
     this.checked += batch.length
     batch.forEach((check, i) => this.finish(check, verdicts[i] === true))
   }
 
-  /** Takes from the front for as long as the checks may share a batch. */
-  private take(queue: Check[]): Check[] {
+  /** The checks that may share a batch with the first one, best first. */
+  private candidates(queue: Check[]): Check[] {
     const {isCritical, isSuspect} = this.options
+    const [first] = queue
+    if (!first || isCritical(first.event)) return queue.slice(0, 1)
+    const alone = isSuspect(first.relay)
+    const checks = queue
+      .slice(0, LOOK_AHEAD)
+      .filter(
+        ({event, relay}) =>
+          (relay === first.relay || (!alone && !isSuspect(relay))) &&
+          !isCritical(event),
+      )
+    if (checks.length <= MOST_IN_ORDER) return checks
+    const byAuthor = new Map<string, Check[]>()
+    for (const check of checks)
+      getOrCreate(byAuthor, check.event.pubkey, () => []).push(check)
+    return [...byAuthor.values()].flat()
+  }
+
+  private fill(candidates: Check[]): {batch: Check[]; cost: number} {
+    const authors = new Set<string>()
     const batch: Check[] = []
-    let passed = 0
-    for (const check of queue) {
-      const first = batch[0]
-      if (first && !check.taken) {
-        const apart = isSuspect(first.relay) || isSuspect(check.relay)
-        if (
-          batch.length >= this.batchSize ||
-          (apart && first.relay !== check.relay)
-        )
-          break
-        if (isCritical(first.event) || isCritical(check.event)) break
-      }
-      passed++
-      if (!check.taken) batch.push(check)
-      check.taken = true
+    let cost = COST.batch
+    for (const check of candidates) {
+      if (cost >= this.budget && batch.length > 0) break
+      cost += COST.event + (authors.has(check.event.pubkey) ? 0 : COST.author)
+      authors.add(check.event.pubkey)
+      batch.push(check)
     }
-    queue.splice(0, passed)
-    return batch
+    return {batch, cost}
   }
 
   private finish(check: Check, valid: boolean): void {

@@ -42,9 +42,9 @@ export async function loadEvent(
     : outcome
 }
 
-/** Runs `load`, and again when a relay connects for as long as none has answered it. */
+/** Runs `load`, and again when a relay connects for as long as none has answered it, or on a refresh. */
 export function loadUntilAnswered(
-  {pool}: Session,
+  {pool, loader}: Session,
   load: () => Promise<Outcome>,
   onEnd?: (outcome: Outcome) => void,
 ) {
@@ -60,9 +60,11 @@ export function loadUntilAnswered(
   const stop = pool.stateChanged.listen(({state}) => {
     if (state === 'open' && unanswered) void run()
   })
+  const stopRefreshing = loader.forgotten.listen(() => void run())
   return () => {
     active = false
     stop()
+    stopRefreshing()
   }
 }
 
