@@ -8,6 +8,8 @@ import SmilePlus from 'lucide-react-native/icons/smile-plus'
 import type {ReactNode} from 'react'
 import {StyleSheet, View} from 'react-native'
 
+import {channelOf} from '#/nostr/channel'
+import {referenceCode} from '#/nostr/codes'
 import type {NostrEvent} from '#/nostr/event'
 import {LIKE} from '#/nostr/reaction'
 import {reactorsOf} from '#/nostr/tally'
@@ -92,6 +94,10 @@ export function PostControls({
 
   const compose = (as: 'replyTo' | 'quote') =>
     requireAccount(session) && go('Compose', {[as]: shareCode(session, event)})
+  // A channel's message is answered in its room.
+  const channel = channelOf(event)
+  const reply = () =>
+    channel ? go('Channel', {code: referenceCode(channel)}) : compose('replyTo')
   const offerRepost = () =>
     requireAccount(session) &&
     showMenu(t`リポスト`, [
@@ -110,7 +116,7 @@ export function PostControls({
         testID="post-reply"
         label={t`返信`}
         count={replies}
-        onPress={() => compose('replyTo')}>
+        onPress={reply}>
         <Icon icon={MessageCircle} size={size} color="faint" />
       </Control>
       <Control

@@ -2,12 +2,17 @@ import {t} from '@lingui/core/macro'
 import {setStringAsync} from 'expo-clipboard'
 import Copy from 'lucide-react-native/icons/copy'
 import Flag from 'lucide-react-native/icons/flag'
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off'
 import Trash from 'lucide-react-native/icons/trash-2'
+import VolumeX from 'lucide-react-native/icons/volume-x'
 
 import {eventCode} from '#/nostr/codes'
 import type {NostrEvent} from '#/nostr/event'
+import type {Mute} from '#/nostr/mutes'
 import {reportTemplate, type ReportType} from '#/nostr/report'
-import {ask, confirm, showMenu, showToast} from '#/state/overlays'
+import {threadRootOf} from '#/nostr/thread'
+import {setMuted} from '#/state/lists'
+import {ask, attempt, confirm, showMenu, showToast} from '#/state/overlays'
 import {publish, requestDeletion} from '#/state/publish'
 import type {Purpose} from '#/state/relays'
 import type {Session} from '#/state/session'
@@ -29,6 +34,17 @@ export function showPostMenu(
   async function copy() {
     await setStringAsync(shareCode(session, event))
     showToast(t`IDをコピーしました`)
+  }
+
+  async function mute(entry: Mute) {
+    await setMuted(session, entry, true)
+    showToast({
+      message: t`ミュートしました`,
+      action: {
+        label: t`元に戻す`,
+        onPress: () => void attempt(() => setMuted(session, entry, false)),
+      },
+    })
   }
 
   async function report() {
@@ -63,10 +79,21 @@ export function showPostMenu(
     if (await sent.delivered) showToast(t`削除をリクエストしました`)
   }
 
+  const muteThread = {
+    label: t`スレッドをミュート`,
+    icon: MessageCircleOff,
+    onPress: () => mute({type: 'thread', value: threadRootOf(event)}),
+  }
+  const muteUser = {
+    label: t`ユーザーをミュート`,
+    icon: VolumeX,
+    onPress: () => mute({type: 'user', value: event.pubkey}),
+  }
   const isOwn = event.pubkey === session.pubkey
   showMenu(
     t`${name}のメニュー`,
     [{label: t`IDをコピー`, icon: Copy, onPress: copy}],
+    isOwn ? [muteThread] : [muteThread, muteUser],
     [
       isOwn
         ? {

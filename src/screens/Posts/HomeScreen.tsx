@@ -6,6 +6,7 @@ import {useState} from 'react'
 
 import {FloatingButton} from '#/components/FloatingButton'
 import {PostRow} from '#/components/post/PostRow'
+import {RelayListOffer} from '#/components/RelayListOffer'
 import {Screen} from '#/components/Screen'
 import {Skeleton} from '#/components/States'
 import {Tabs} from '#/components/Tabs'
@@ -25,6 +26,7 @@ const renderPost = (event: NostrEvent) => <PostRow event={event} />
 function Notices() {
   return (
     <>
+      <RelayListOffer />
       <PendingPosts />
     </>
   )

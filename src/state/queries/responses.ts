@@ -37,7 +37,11 @@ function useTagging(event: NostrEvent): NostrEvent[] {
 function useWithdrawals(events: readonly NostrEvent[], purpose: Purpose): void {
   const {owner, loader} = useSession()
   // The loader remembers fewer keys than one popular post can have.
-  const [asked] = useState(() => new WeakSet<NostrEvent>())
+  const [asked, setAsked] = useState(() => new WeakSet<NostrEvent>())
+  useEffect(
+    () => loader.forgotten.listen(() => setAsked(new WeakSet())),
+    [loader],
+  )
   useEffect(() => {
     const relays = relaysFor(owner, purpose, 'read')
     for (const event of events) {
