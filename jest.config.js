@@ -15,6 +15,7 @@ const ESM = [
   'lucide-react-native',
   'markdown-it',
   'get-east-asian-width',
+  'emoji-regex',
   'fast-check',
   'pure-rand',
 ].join('|')
