@@ -159,7 +159,17 @@ module.exports = [
   {
     files: TESTS,
     languageOptions: {globals: globals.jest},
-    rules: {'@typescript-eslint/no-require-imports': 'off'},
+    rules: {
+      '@typescript-eslint/no-require-imports': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > CallExpression[callee.object.name="fc"]',
+          message: 'Await it, or it asserts nothing.',
+        },
+      ],
+    },
   },
   // Playwright's fixtures call a function named `use`.
   {

@@ -55,16 +55,14 @@ function expectedContent(html, markdown) {
 
 const expectedTables = ({html, markdown}) =>
   (html.match(/<table>.*?<\/table>/gs) ?? []).map(table =>
-    table
-      .match(/<tr>.*?<\/tr>/gs)
-      .map(row =>
-        [...row.matchAll(/<t[hd](?: align="(\w+)")?>(.*?)<\/t[hd]>/gs)].map(
-          ([, align, content]) => ({
-            align,
-            content: expectedContent(content, markdown),
-          }),
-        ),
+    table.match(/<tr>.*?<\/tr>/gs).map(row =>
+      [...row.matchAll(/<t[hd](?: align="(\w+)")?>(.*?)<\/t[hd]>/gs)].map(
+        ([, align, content]) => ({
+          align,
+          content: expectedContent(content, markdown),
+        }),
       ),
+    ),
   )
 
 test.each(examples)('GFM example $id', example => {

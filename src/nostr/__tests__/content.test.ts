@@ -64,7 +64,7 @@ test("only the event's own http(s) emoji are images", () => {
   ).toEqual(['a', 'a'])
 })
 
-test('the segments always join up to the text', () => {
+test('the segments always join up to the text', async () => {
   const piece = fc.constantFrom(
     'https://',
     'a.jp',
@@ -84,7 +84,7 @@ test('the segments always join up to the text', () => {
     'npub1',
     cast.mio.npub,
   )
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(piece, {maxLength: 30, size: 'max'}), pieces => {
       const text = pieces.join('')
       return (

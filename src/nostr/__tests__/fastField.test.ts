@@ -20,8 +20,8 @@ const operand = fc.oneof(
 )
 const options = {seed: 1, numRuns: 5000}
 
-test('the arithmetic equals plain BigInt arithmetic modulo the prime', () => {
-  fc.assert(
+test('the arithmetic equals plain BigInt arithmetic modulo the prime', async () => {
+  await fc.assert(
     fc.property(operand, operand, (a, b) => {
       const {mul, add, sub, sqr, neg} = fastField
       const actual = [mul(a, b), add(a, b), sub(a, b), sqr(a), neg(a)]
@@ -33,8 +33,8 @@ test('the arithmetic equals plain BigInt arithmetic modulo the prime', () => {
   )
 })
 
-test('every square has a root, and its negative has none', () => {
-  fc.assert(
+test('every square has a root, and its negative has none', async () => {
+  await fc.assert(
     fc.property(
       operand.filter(a => mod(a) !== 0n),
       a => {

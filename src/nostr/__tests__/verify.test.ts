@@ -55,7 +55,7 @@ const MUTATIONS = [
   () => null,
 ]
 
-test('it agrees with nostr-tools on batches with every kind of mutation', () => {
+test('it agrees with nostr-tools on batches with every kind of mutation', async () => {
   const mutated = fc
     .tuple(
       fc.constantFrom(...notes),
@@ -63,7 +63,7 @@ test('it agrees with nostr-tools on batches with every kind of mutation', () => 
       fc.nat(127),
     )
     .map(([event, mutate, at]) => mutate(event, at))
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(mutated, {maxLength: 24, size: 'max'}), events => {
       expect(verifyEvents(events)).toEqual(events.map(authority))
     }),

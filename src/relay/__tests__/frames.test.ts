@@ -7,7 +7,7 @@ import {readFrame} from '../frames'
 
 const note = person('author').sign({content: '本文'})
 
-test('any frame is read as a well-formed one or dropped', () => {
+test('any frame is read as a well-formed one or dropped', async () => {
   const damaged = fc
     .tuple(fc.constantFrom(...Object.keys(note)), fc.jsonValue())
     .map(([field, value]) => ({...note, [field]: value}))
@@ -17,7 +17,7 @@ test('any frame is read as a well-formed one or dropped', () => {
     fc.oneof(damaged, fc.jsonValue()),
     fc.jsonValue(),
   )
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.oneof(
         fc.string(),
