@@ -1,6 +1,7 @@
 import {parseUrl} from './url'
 
-export type RelayUrlProblem = 'empty' | 'scheme' | 'insecure' | 'malformed'
+export type RelayUrlProblem =
+  'empty' | 'scheme' | 'insecure' | 'space' | 'host' | 'malformed'
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
 const HOST = /^([\p{L}\p{N}_-]+\.)+[\p{L}\p{N}-]+$|^\[[\da-f:]+\]$/u
@@ -21,11 +22,12 @@ export function parseRelayUrl(
   const [, scheme = 'wss', rest = ''] =
     /^(?:([a-z][a-z\d+.-]*):\/\/)?([^]*)$/i.exec(text) ?? []
   if (!/^wss?$/i.test(scheme)) return {problem: 'scheme'}
-  const url = /\s/.test(rest) ? undefined : parseUrl(`${scheme}://${rest}`)
+  if (/\s/.test(rest)) return {problem: 'space'}
+  const url = parseUrl(`${scheme}://${rest}`)
   if (!url || url.username || url.password) return {problem: 'malformed'}
   const local = LOOPBACK.test(url.hostname)
   if (!local && !allowInsecure) {
-    if (!HOST.test(url.hostname)) return {problem: 'malformed'}
+    if (!HOST.test(url.hostname)) return {problem: 'host'}
     if (url.protocol === 'ws:') return {problem: 'insecure'}
   }
   const path = url.pathname.replace(/\/+$/, '')

@@ -21,12 +21,17 @@ export function assertOnline(): void {
 /** Tracks the network, and wakes the sockets whenever it or the app comes back. */
 export function watchConnectivity(): Stop {
   const session = () => useSessionStore.getState().session
-  const stopNetwork = watchNetwork(online => {
+  const report = (online: boolean) => {
     useOnline.setState(online, true)
     if (online) session()?.pool.wake()
-  })
+  }
+  let stopNetwork = watchNetwork(report)
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') session()?.pool.wake()
+    if (state !== 'active') return
+    // A change in the background may have gone unreported; a new watch reads the present state.
+    stopNetwork()
+    stopNetwork = watchNetwork(report)
+    session()?.pool.wake()
   })
   return () => {
     stopNetwork()

@@ -1,7 +1,17 @@
 import type {Screens} from '#/lib/routes'
 
+import {FooterScreen} from './FooterScreen'
+import {LicencesScreen, TermsScreen} from './LegalScreens'
+import {MutesScreen} from './MutesScreen'
+import {RelaysScreen} from './RelaysScreen'
 import {SettingsScreen} from './SettingsScreen'
 
 export const settingsScreens: Screens = {
   Settings: {component: SettingsScreen},
+  FooterItems: {component: FooterScreen},
+  Mutes: {component: MutesScreen},
+  // Without the footer, no tab can lead away from unapplied changes.
+  Relays: {component: RelaysScreen, fullScreen: true},
+  Terms: {component: TermsScreen},
+  Licences: {component: LicencesScreen},
 }

@@ -13,7 +13,12 @@ import {
 
 import {useAccounts} from '../accounts'
 import {newestList} from '../ownLists'
-import {type Purpose, type RelayConfig, relayRecord} from '../relays'
+import {
+  chosenRelays,
+  type Purpose,
+  type RelayConfig,
+  relayRecord,
+} from '../relays'
 import {type Session, useSession} from '../session'
 import {defineRecord} from '../storage/records'
 import {editList} from '.'
@@ -32,14 +37,19 @@ function usesOf(configs: readonly RelayConfig[], purpose: Purpose) {
   return new Map(uses.map(use => [use.url, use]))
 }
 
-/** Puts the settings into effect, and announces only what the user changed. */
+/** Puts the relays that are on into use, and announces only what the user changed. */
 export async function applyRelays(
   session: Session,
-  next: RelayConfig[],
+  draft: readonly RelayConfig[],
 ): Promise<void> {
+  const next = draft.map((relay): RelayConfig => ({
+    ...relay,
+    state: relay.enabled ? 'inUse' : 'candidate',
+  }))
   const {owner, pubkey, pool} = session
   const previous = relayRecord.get(owner)
   await relayRecord.update(owner, () => next)
+  pool.keepOnly(chosenRelays(owner))
   if (!pubkey) return
   for (const {purpose, kind, toEdit} of ANNOUNCED) {
     const [before, after] = [usesOf(previous, purpose), usesOf(next, purpose)]

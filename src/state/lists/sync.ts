@@ -9,7 +9,13 @@ import {describeError} from '../errors'
 import {useOnline} from '../online'
 import {attempt, showToast} from '../overlays'
 import {type Session, useSessionStore} from '../session'
-import {changeJournal, isUnsent, journalOf, withArrival} from './journal'
+import {
+  changeJournal,
+  isUnsent,
+  journalOf,
+  withArrival,
+  withoutUnsent,
+} from './journal'
 import {type Result, rewrite} from './rewrite'
 import {listName} from './wording'
 
@@ -107,6 +113,21 @@ export async function sendList(
   }
   return result
 }
+
+/** Tries again at the user's wish, and asks anew whether to start a list. */
+export async function resendList(
+  session: Session,
+  kind: number,
+): Promise<void> {
+  await changeJournal(session.owner, kind, row => ({
+    ...row,
+    declined: undefined,
+  }))
+  await sendList(session, kind)
+}
+
+export const discardUnsent = ({owner}: Session, kind: number): Promise<void> =>
+  changeJournal(owner, kind, withoutUnsent)
 
 function syncLists(session: Session): void {
   const {pool, pubkey, ended} = session
