@@ -52,7 +52,7 @@ function Form() {
     const {status} = await sending
     // Declining to start a profile drops the edits, so the form is all that holds them.
     if (status === 'declined') return setSaved(false)
-    if (status === 'sent' || status === 'partly')
+    if (status === 'sent')
       showToast(t`プロフィールを保存しました`)
     if (navigation.isFocused()) leave()
   })

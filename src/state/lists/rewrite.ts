@@ -15,6 +15,7 @@ import {useOnline} from '../online'
 import {confirm, useOverlays} from '../overlays'
 import {newestList, restoreOwnLists} from '../ownLists'
 import {signForSending, writeRelays} from '../publish'
+import {isSuperseded} from '../refusals'
 import {chosenRelays} from '../relays'
 import {type Session, signerOf} from '../session'
 import {
@@ -34,8 +35,9 @@ import {ownList} from './view'
 import {describeListRefusal, isOversize, listName} from './wording'
 
 export type Result =
-  /** `partly`: some write relay did not answer, and has yet to get the list. */
-  | {status: 'sent' | 'partly' | 'declined'}
+  /** `behind`: write relays that did not answer, and have yet to get the list. */
+  | {status: 'sent'; behind?: string[]}
+  | {status: 'declined'}
   /** `waiting` may pass by itself; `stuck` needs the user. */
   | {status: 'waiting' | 'stuck'; failure: string}
 
@@ -191,7 +193,7 @@ export async function rewrite(session: Session, kind: number): Promise<Result> {
       if (!receipt.accepted && event !== newest) {
         const {verdicts} = receipt
         const mayPass =
-          !isOversize(event) && verdicts.some(v => v.status === 'unanswered')
+          isSuperseded(verdicts) || (!isOversize(event) && verdicts.some(v => v.status === 'unanswered'))
         return {
           status: mayPass ? 'waiting' : 'stuck',
           failure: describeListRefusal(event, verdicts),
@@ -201,6 +203,6 @@ export async function rewrite(session: Session, kind: number): Promise<Result> {
     await changeJournal(owner, kind, row =>
       withSent(row, built, event.created_at),
     )
-    return {status: heard.length < writers.length ? 'partly' : 'sent'}
+    return {status: 'sent', behind: writers.filter(url => !heard.includes(url))}
   }
 }

@@ -24,6 +24,7 @@ class ListSync {
   private readonly inTurn = createSerialRunner()
   private next?: Promise<Result>
   private status: Result['status'] = 'waiting'
+  private behind: readonly string[] = []
   private timer?: ReturnType<typeof setTimeout>
   private tries = 0
 
@@ -43,8 +44,8 @@ class ListSync {
   }
 
   /** Runs again if what stood in the way was the network. */
-  resume(): void {
-    if (this.status === 'partly' || (this.status === 'waiting' && this.unsent))
+  resume(connected = ''): void {
+    if (this.behind.includes(connected) || (this.status === 'waiting' && this.unsent))
       void this.run()
   }
 
@@ -55,7 +56,7 @@ class ListSync {
   private async runOnce(): Promise<Result> {
     const {session, kind} = this
     clearTimeout(this.timer)
-    if (!this.unsent && this.status !== 'partly') return {status: 'sent'}
+    if (!this.unsent && this.behind.length === 0) return {status: 'sent'}
     const result = await rewrite(session, kind).catch(
       (error: unknown): Result => ({
         status: useOnline.getState() ? 'stuck' : 'waiting',
@@ -64,6 +65,7 @@ class ListSync {
     )
     if (session.ended.aborted) return result
     this.status = result.status
+    if (result.status === 'sent') this.behind = result.behind ?? []
     if (!('failure' in result)) this.tries = 0
     else if (this.unsent) {
       const {failure} = result
@@ -132,10 +134,10 @@ export const discardUnsent = ({owner}: Session, kind: number): Promise<void> =>
 function syncLists(session: Session): void {
   const {pool, pubkey, ended} = session
   if (!pubkey) return
-  const resume = () => {
-    for (const kind of OWN_LIST_KINDS) syncOf(session, kind).resume()
+  const resume = (connected?: string) => {
+    for (const kind of OWN_LIST_KINDS) syncOf(session, kind).resume(connected)
   }
-  pool.stateChanged.listen(({state}) => state === 'open' && resume())
+  pool.stateChanged.listen(({relay, state}) => state === 'open' && resume(relay))
   ended.addEventListener(
     'abort',
     useOnline.subscribe(online => online && resume()),
