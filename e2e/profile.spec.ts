@@ -6,22 +6,49 @@ import {button, expect, shown, shownText, test} from './support/fixtures'
 const {hinata, mio, sota, kaede} = cast
 const now = () => Math.floor(Date.now() / 1000)
 const held = (relay, kind) =>
-  relay.events.find(event => event.kind === kind && event.pubkey === hinata.pubkey)
+  relay.events.find(
+    event => event.kind === kind && event.pubkey === hinata.pubkey,
+  )
 const follows = (people, age) =>
-  hinata.sign({kind: 3, created_at: now() - age, tags: people.map(({pubkey}) => ['p', pubkey])})
+  hinata.sign({
+    kind: 3,
+    created_at: now() - age,
+    tags: people.map(({pubkey}) => ['p', pubkey]),
+  })
 
-test('a profile shows the person, with tabs for notes, articles and status, and mutes', async ({app, page, site}) => {
+test('a profile shows the person, with tabs for notes, articles and status, and mutes', async ({
+  app,
+  page,
+  site,
+}) => {
   site.seed([
-    mio.sign({kind: 0, content: JSON.stringify({name: 'mio', display_name: 'みお', about: '校正者です', nip05: 'mio@kotozute.example'})}),
+    mio.sign({
+      kind: 0,
+      content: JSON.stringify({
+        name: 'mio',
+        display_name: 'みお',
+        about: '校正者です',
+        nip05: 'mio@kotozute.example',
+      }),
+    }),
     mio.sign({content: '今日の投稿'}),
-    mio.sign({kind: 30023, tags: [['d', 'a'], ['title', '校正の話']]}),
+    mio.sign({
+      kind: 30023,
+      tags: [
+        ['d', 'a'],
+        ['title', '校正の話'],
+      ],
+    }),
     mio.sign({kind: 30315, content: '読書中', tags: [['d', 'general']]}),
   ])
   await app.open(`/profile/${mio.npub}`)
   const header = shown(page, 'profile-header')
   await expect(header).toContainText(/みお@miomio@kotozute.example校正者です/)
   await expect(shown(page, 'post')).toContainText('今日の投稿')
-  for (const [name, text] of [['記事', '校正の話'], ['ステータス', '読書中']]) {
+  for (const [name, text] of [
+    ['記事', '校正の話'],
+    ['ステータス', '読書中'],
+  ]) {
     await page.getByRole('tab', {name}).first().click()
     await expect(shownText(page, text)).toBeVisible()
   }
@@ -33,7 +60,11 @@ test('a profile shows the person, with tabs for notes, articles and status, and 
   await expect(shownText(page, 'サインインが必要です')).toBeVisible()
 })
 
-test('a follow builds on the newest list, and the following list unfollows', async ({app, page, site}) => {
+test('a follow builds on the newest list, and the following list unfollows', async ({
+  app,
+  page,
+  site,
+}) => {
   const [fast, slow] = site.relays
   site.seed([follows([], 2000)])
   await app.open(`/profile/${mio.npub}`, {as: hinata})
@@ -41,7 +72,12 @@ test('a follow builds on the newest list, and the following list unfollows', asy
   slow.switches.delay = 1000
   await shown(page, 'follow-toggle').click()
   await expect(shown(page, 'follow-toggle')).toHaveText('フォロー中')
-  await expect.poll(() => held(fast, 3).tags).toEqual([['p', sota.pubkey], ['p', mio.pubkey]])
+  await expect
+    .poll(() => held(fast, 3).tags)
+    .toEqual([
+      ['p', sota.pubkey],
+      ['p', mio.pubkey],
+    ])
 
   slow.switches.delay = 0
   await app.visit(`/profile/${hinata.npub}`)
@@ -54,7 +90,11 @@ test('a follow builds on the newest list, and the following list unfollows', asy
   await expect.poll(() => held(fast, 3).tags).toEqual([])
 })
 
-test('follows that another app wiped can be brought back', async ({app, page, site}) => {
+test('follows that another app wiped can be brought back', async ({
+  app,
+  page,
+  site,
+}) => {
   site.relays[0].seed([follows([mio, sota], 2000)])
   site.relays[1].seed([follows([kaede], 1000)])
   await app.open(`/profile/${hinata.npub}/following`, {as: hinata})
@@ -64,9 +104,19 @@ test('follows that another app wiped can be brought back', async ({app, page, si
   await expect.poll(() => held(site.relays[1], 3).tags.length).toBe(3)
 })
 
-test('all eight fields are edited, and unknown ones are kept', async ({app, page, site}) => {
+test('all eight fields are edited, and unknown ones are kept', async ({
+  app,
+  page,
+  site,
+}) => {
   seedSample(site)
-  site.seed([hinata.sign({kind: 0, created_at: now() - 10, content: '{"name":"old","pronouns":"she"}'})])
+  site.seed([
+    hinata.sign({
+      kind: 0,
+      created_at: now() - 10,
+      content: '{"name":"old","pronouns":"she"}',
+    }),
+  ])
   await app.open(`/profile/${hinata.npub}`, {as: hinata})
   await button(page, 'プロフィールを編集').click()
   const field = name => page.getByRole('textbox', {name, exact: true})

@@ -2,12 +2,12 @@ import {t} from '@lingui/core/macro'
 import {useNavigation} from '@react-navigation/native'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import {useState} from 'react'
-import {Controller, useForm, useWatch} from 'react-hook-form'
+import {useForm, useWatch} from 'react-hook-form'
+import {Keyboard} from 'react-native'
 
-import {Button} from '#/components/Button'
-import {Callout} from '#/components/Callout'
 import {FormField, LITERAL_INPUT} from '#/components/Field'
-import {ImageField} from '#/components/media/ImageField'
+import {FormImageField} from '#/components/FormImageField'
+import {FormScreen} from '#/components/FormScreen'
 import {Screen, ScrollBody} from '#/components/Screen'
 import {EmptyState, Skeleton} from '#/components/States'
 import {useAction} from '#/components/useAction'
@@ -20,7 +20,6 @@ import {showToast} from '#/state/overlays'
 import {useEvent} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 import {promptSignIn} from '#/state/signIn'
-import {space} from '#/theme'
 
 import {type ProfileValues, readChanges} from './profileForm'
 
@@ -47,29 +46,22 @@ function Form() {
 
   const save = useAction(async () => {
     assertOnline()
+    Keyboard.dismiss()
     const {sending} = await saveProfile(session, changes)
     setSaved(true)
     const {status} = await sending
     // Declining to start a profile drops the edits, so the form is all that holds them.
     if (status === 'declined') return setSaved(false)
-    if (status === 'sent')
-      showToast(t`プロフィールを保存しました`)
+    if (status === 'sent') showToast(t`プロフィールを保存しました`)
     if (navigation.isFocused()) leave()
   })
 
   const image = (name: 'picture' | 'banner', label: string) => (
-    <Controller
+    <FormImageField
       control={control}
       name={name}
-      render={({field, fieldState}) => (
-        <ImageField
-          label={label}
-          defaultValue={initial[name]}
-          error={fieldState.error?.message}
-          onChange={field.onChange}
-          onBusyChange={busy => setUploading(all => ({...all, [name]: busy}))}
-        />
-      )}
+      label={label}
+      onBusyChange={busy => setUploading(all => ({...all, [name]: busy}))}
     />
   )
   const address = {
@@ -80,33 +72,18 @@ function Form() {
   } as const
 
   return (
-    <Screen
+    <FormScreen
       title={t`プロフィールを編集`}
-      actions={
-        <Button
-          size="small"
-          label={t`保存`}
-          busy={save.busy}
-          disabled={!touched || uploading.picture || uploading.banner}
-          onPress={handleSubmit(() => save.run())}
-        />
-      }>
-      {!!save.error && (
-        <Callout tone="error" text={save.error} style={{margin: space.md}} />
-      )}
-      <ScrollBody padded>
-        <FormField
-          control={control}
-          name="displayName"
-          label={t`表示名`}
-          readOnly={save.busy}
-        />
+      action={save}
+      disabled={!touched || uploading.picture || uploading.banner}
+      onSubmit={handleSubmit(() => save.run())}>
+      <ScrollBody padded style={save.busy && {pointerEvents: 'none'}}>
+        <FormField control={control} name="displayName" label={t`表示名`} />
         <FormField
           control={control}
           name="name"
           label={t`ユーザー名`}
           hint={t`名前の下に@を付けて表示されます。`}
-          readOnly={save.busy}
           {...LITERAL_INPUT}
         />
         <FormField
@@ -114,7 +91,6 @@ function Form() {
           name="about"
           label={t`自己紹介`}
           multiline
-          readOnly={save.busy}
           style={{minHeight: 120}}
         />
         {image('picture', t`アイコン画像`)}
@@ -125,7 +101,6 @@ function Form() {
           label={t`ウェブサイト`}
           inputMode="url"
           placeholder="https://"
-          readOnly={save.busy}
           {...LITERAL_INPUT}
         />
         <FormField
@@ -133,16 +108,10 @@ function Form() {
           name="nip05"
           label={t`認証ID（NIP-05）`}
           hint={t`ドメイン側に公開鍵が登録されていると、チェックが付きます。`}
-          readOnly={save.busy}
         />
-        <FormField
-          {...address}
-          name="lud16"
-          label={t`ライトニングアドレス`}
-          readOnly={save.busy}
-        />
+        <FormField {...address} name="lud16" label={t`ライトニングアドレス`} />
       </ScrollBody>
-    </Screen>
+    </FormScreen>
   )
 }
 

@@ -1,6 +1,7 @@
 import {t} from '@lingui/core/macro'
 
-import {characterCount, fold} from '#/lib/text'
+import {characterCount} from '#/lib/text'
+import {typedUrl} from '#/lib/typedUrl'
 import {parseUrl, webUrl} from '#/lib/url'
 import {readIdentifier} from '#/nostr/identifier'
 import {PROFILE_FIELDS, type ProfileField} from '#/nostr/profile'
@@ -13,10 +14,7 @@ export const LIMITS = {name: 80, about: 2000, address: 1000}
 type Reading = {value: string} | {error: string}
 
 function readUrl(typed: string): Reading {
-  // A URL that is right as typed is left alone: its path may really hold full-width letters.
-  const text = webUrl(typed)
-    ? typed
-    : typed.normalize('NFKC').replace(/。/g, '.')
+  const text = typedUrl(typed)
   const url = webUrl(/^[a-z]+:(?!\d)/i.test(text) ? text : `https://${text}`)
   return url && /\.|^localhost$/.test(parseUrl(url)?.hostname ?? '')
     ? {value: url}
@@ -34,7 +32,7 @@ export function readField(field: ProfileField, typed: string): Reading {
     return {value: text}
   if (field === 'name') return {value: text.replace(/^[@＠]/, '')}
   if (field !== 'nip05' && field !== 'lud16') return readUrl(text)
-  const address = readIdentifier(fold(text).replace(/。/g, '.'))
+  const address = readIdentifier(typedUrl(text))
   return address && (field === 'nip05' || address.name !== '_')
     ? {value: `${address.name}@${address.domain}`}
     : {error: t`name@example.com の形で入力してください。`}

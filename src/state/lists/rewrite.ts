@@ -193,7 +193,8 @@ export async function rewrite(session: Session, kind: number): Promise<Result> {
       if (!receipt.accepted && event !== newest) {
         const {verdicts} = receipt
         const mayPass =
-          isSuperseded(verdicts) || (!isOversize(event) && verdicts.some(v => v.status === 'unanswered'))
+          isSuperseded(verdicts) ||
+          (!isOversize(event) && verdicts.some(v => v.status === 'unanswered'))
         return {
           status: mayPass ? 'waiting' : 'stuck',
           failure: describeListRefusal(event, verdicts),

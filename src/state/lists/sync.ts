@@ -45,7 +45,10 @@ class ListSync {
 
   /** Runs again if what stood in the way was the network. */
   resume(connected = ''): void {
-    if (this.behind.includes(connected) || (this.status === 'waiting' && this.unsent))
+    if (
+      this.behind.includes(connected) ||
+      (this.status === 'waiting' && this.unsent)
+    )
       void this.run()
   }
 
@@ -137,7 +140,9 @@ function syncLists(session: Session): void {
   const resume = (connected?: string) => {
     for (const kind of OWN_LIST_KINDS) syncOf(session, kind).resume(connected)
   }
-  pool.stateChanged.listen(({relay, state}) => state === 'open' && resume(relay))
+  pool.stateChanged.listen(
+    ({relay, state}) => state === 'open' && resume(relay),
+  )
   ended.addEventListener(
     'abort',
     useOnline.subscribe(online => online && resume()),

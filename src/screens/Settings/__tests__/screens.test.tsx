@@ -12,14 +12,25 @@ const open = (...route) => act(async () => go(...route))
 test('the footer is reordered by accessibility action, and every other settings screen renders', async () => {
   await renderApp({relays: [await startRelay()]}, 'Settings')
   await fireEvent.press(await screen.findByText('フッター'))
-  await fireEvent(await screen.findByLabelText('ホームを移動'), 'accessibilityAction', {nativeEvent: {actionName: 'down'}})
+  await fireEvent(
+    await screen.findByLabelText('ホームを移動'),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'down'}},
+  )
   await waitFor(() => expect(getSettings().footerItems[1].id).toBe('Home'))
 
   await open('Mutes')
-  await fireEvent.changeText(await screen.findByLabelText('NGワードを追加'), 'ＳＰＡＭ')
+  await fireEvent.changeText(
+    await screen.findByLabelText('NGワードを追加'),
+    'ＳＰＡＭ',
+  )
   await fireEvent.press(screen.getByText('追加'))
   expect(await screen.findByTestId('mute-row')).toHaveTextContent(/spam/)
-  for (const [name, text] of [['Terms', '秘密鍵は再発行できません'], ['Licences', 'kotozute'], ['Relays', '使用中']]) {
+  for (const [name, text] of [
+    ['Terms', '秘密鍵は再発行できません'],
+    ['Licences', 'kotozute'],
+    ['Relays', '使用中'],
+  ]) {
     await open(name)
     expect(await screen.findByText(text)).toBeOnTheScreen()
   }
@@ -30,13 +41,17 @@ test('a profile is followed, listed, and the own one edited', async () => {
     hinata.sign({kind: 0, content: '{"name":"hinata"}', created_at: 1}),
     hinata.sign({kind: 3, created_at: 1}),
   ])
-  await renderApp({relays: [relay], people: [hinata]}, 'Profile', {code: mio.npub})
+  await renderApp({relays: [relay], people: [hinata]}, 'Profile', {
+    code: mio.npub,
+  })
   await fireEvent.press(await screen.findByTestId('follow-toggle'))
   await open('Following', {code: hinata.npub})
   expect(await screen.findByTestId('following-row')).toBeOnTheScreen()
   await open('ProfileEdit')
   await fireEvent.changeText(await screen.findByLabelText('表示名'), 'ひなた')
   await fireEvent.press(screen.getByText('保存'))
-  expect(await screen.findByText('プロフィールを保存しました')).toBeOnTheScreen()
+  expect(
+    await screen.findByText('プロフィールを保存しました'),
+  ).toBeOnTheScreen()
   expect(relay.published.map(event => event.kind).sort()).toEqual([0, 3])
 })

@@ -12,7 +12,9 @@ test.each([
 ])('%j is the same relay', typed => {
   const first = newCandidate([], 'feed', typed)
   expect(first.url).toBe('wss://my-relay.example')
-  expect(() => newCandidate([first], 'feed', 'my-relay.example')).toThrow('すでに')
+  expect(() => newCandidate([first], 'feed', 'my-relay.example')).toThrow(
+    'すでに',
+  )
 })
 
 test.each([
@@ -27,5 +29,8 @@ test.each([
 })
 
 test('every dependency has a notice (run scripts/listLicences.ts after adding one)', () => {
-  expect(Object.keys(licences.packages)).toEqual([manifest.name, ...Object.keys(manifest.dependencies)])
+  expect(Object.keys(licences.packages)).toEqual([
+    manifest.name,
+    ...Object.keys(manifest.dependencies),
+  ])
 })

@@ -13,14 +13,22 @@ import {muteRuleOf} from '#/state/visibility'
 import {person} from '#sandbox/person'
 import {eventually, startRelay, startSession} from '#test/world'
 
-import {saveProfile, setBadgeWorn, setEmojiSetUsed, setFollowing, setMuted, setOwnEmoji} from '..'
+import {
+  saveProfile,
+  setBadgeWorn,
+  setEmojiSetUsed,
+  setFollowing,
+  setMuted,
+  setOwnEmoji,
+} from '..'
 import {isUnsent, journalOf} from '../journal'
 import {applyRelays} from '../relayChoice'
 import {mutesOf, ownList} from '../view'
 
 const me = person('me')
 const key = n => n.toString(16).padStart(64, '0')
-const people = (count, from = 1) => Array.from({length: count}, (_, i) => ['p', key(from + i)])
+const people = (count, from = 1) =>
+  Array.from({length: count}, (_, i) => ['p', key(from + i)])
 const NEW = key(99_999)
 const list = (kind, tags, {age = 1000, content = ''} = {}) =>
   me.sign({kind, tags, content, created_at: nowSeconds() - age})
@@ -46,7 +54,9 @@ describe('the base of an edit', () => {
   test('100 follows, not loaded yet, and one more make 101', async () => {
     const relay = await startRelay({delay: 300}, [list(3, people(100))])
     await sent(setFollowing(await start(relay), NEW, true))
-    expect(relay.published.map(event => event.tags)).toEqual([[...people(100), ['p', NEW]]])
+    expect(relay.published.map(event => event.tags)).toEqual([
+      [...people(100), ['p', NEW]],
+    ])
   })
 
   test('is the new list on a slow relay, not the old one on a fast relay', async () => {
@@ -57,10 +67,16 @@ describe('the base of an edit', () => {
   })
 
   test('is looked for on the write relays of the published relay list', async () => {
-    const [home, inbox] = [await startRelay({}, [list(3, people(5))]), await startRelay()]
+    const [home, inbox] = [
+      await startRelay({}, [list(3, people(5))]),
+      await startRelay(),
+    ]
     const chosen = await startRelay({}, [
       list(3, people(2), {age: 2000}),
-      list(10002, [['r', home.url], ['r', inbox.url, 'read']]),
+      list(10002, [
+        ['r', home.url],
+        ['r', inbox.url, 'read'],
+      ]),
     ])
     await sent(setFollowing(await start(chosen), NEW, true))
     await eventually(() => expect(held(home, 3).tags).toHaveLength(6))
@@ -69,7 +85,9 @@ describe('the base of an edit', () => {
 
   test('may arrive late: its relay is not overwritten, and the edits are made again, also after a restart', async () => {
     const fast = await startRelay({}, [list(3, people(2), {age: 2000})])
-    const away = await startRelay({intercept: refuseReads}, [list(3, people(5))])
+    const away = await startRelay({intercept: refuseReads}, [
+      list(3, people(5)),
+    ])
     const session = await start(fast, away)
     await sent(setFollowing(session, NEW, true))
     await sent(setFollowing(session, key(1), false))
@@ -93,7 +111,10 @@ describe('the base of an edit', () => {
 
   test('a write relay that was down gets the list when it is back', async () => {
     const base = list(3, people(1))
-    const [up, down] = [await startRelay({}, [base]), await startRelay({dead: true}, [base])]
+    const [up, down] = [
+      await startRelay({}, [base]),
+      await startRelay({dead: true}, [base]),
+    ]
     const session = await start(up, down)
     await sent(setFollowing(session, NEW, true))
     down.switches.dead = false
@@ -105,7 +126,13 @@ describe('the base of an edit', () => {
     const relay = await startRelay({}, [list(3, people(1), {age: -100})])
     const session = await start(relay)
     const saves = []
-    for (const [n, on] of [[2, true], [3, true], [9, true], [9, false], [4, true]]) {
+    for (const [n, on] of [
+      [2, true],
+      [3, true],
+      [9, true],
+      [9, false],
+      [4, true],
+    ]) {
       saves.push(await setFollowing(session, key(n), on))
       await sleep(15)
     }
@@ -116,44 +143,105 @@ describe('the base of an edit', () => {
 
 describe('what we do not understand is kept', () => {
   test('in follows: order, hints, petnames, other tags and the content', async () => {
-    const tags = [['p', key(2), 'wss://hint.example', 'ねこ'], ['t', 'nostr'], ['p', key(1)], ['p', 'broken'], [], ['p', key(1)]]
-    const relay = await startRelay({}, [list(3, tags, {content: '{"wss://a":{}}'})])
+    const tags = [
+      ['p', key(2), 'wss://hint.example', 'ねこ'],
+      ['t', 'nostr'],
+      ['p', key(1)],
+      ['p', 'broken'],
+      [],
+      ['p', key(1)],
+    ]
+    const relay = await startRelay({}, [
+      list(3, tags, {content: '{"wss://a":{}}'}),
+    ])
     const session = await start(relay)
     await sent(setFollowing(session, key(2), true))
     expect(relay.published).toEqual([])
     await sent(setFollowing(session, key(1), false))
-    expect(held(relay, 3)).toMatchObject({tags: [tags[0], tags[1], tags[3], []], content: '{"wss://a":{}}'})
+    expect(held(relay, 3)).toMatchObject({
+      tags: [tags[0], tags[1], tags[3], []],
+      content: '{"wss://a":{}}',
+    })
   })
 
   test('in the profile: fields and tags', async () => {
-    const before = {name: 'me', displayName: '旧', about: '古い', bot: false, birthday: {month: 4}}
-    const relay = await startRelay({}, [list(0, [['i', 'github:me']], {content: JSON.stringify(before)})])
-    await sent(saveProfile(await start(relay), {displayName: '', about: '新しい'}))
-    expect(JSON.parse(held(relay, 0).content)).toEqual({name: 'me', about: '新しい', bot: false, birthday: {month: 4}})
+    const before = {
+      name: 'me',
+      displayName: '旧',
+      about: '古い',
+      bot: false,
+      birthday: {month: 4},
+    }
+    const relay = await startRelay({}, [
+      list(0, [['i', 'github:me']], {content: JSON.stringify(before)}),
+    ])
+    await sent(
+      saveProfile(await start(relay), {displayName: '', about: '新しい'}),
+    )
+    expect(JSON.parse(held(relay, 0).content)).toEqual({
+      name: 'me',
+      about: '新しい',
+      bot: false,
+      birthday: {month: 4},
+    })
     expect(held(relay, 0).tags).toEqual([['i', 'github:me']])
   })
 
   test('in the emoji list, and in badges, which build on a newer legacy list', async () => {
-    const [one, two, set] = [`30009:${key(1)}:a`, `30009:${key(1)}:b`, `30030:${key(1)}:s`]
+    const [one, two, set] = [
+      `30009:${key(1)}:a`,
+      `30009:${key(1)}:b`,
+      `30030:${key(1)}:s`,
+    ]
     const relay = await startRelay({}, [
-      list(10030, [['emoji', 'a', 'https://x.example/old'], ['client', 'x']]),
+      list(10030, [
+        ['emoji', 'a', 'https://x.example/old'],
+        ['client', 'x'],
+      ]),
       list(10008, [], {age: 2000}),
-      list(30008, [['d', 'profile_badges'], ['a', one], ['e', key(1)]]),
+      list(30008, [
+        ['d', 'profile_badges'],
+        ['a', one],
+        ['e', key(1)],
+      ]),
     ])
     const session = await start(relay)
-    await setOwnEmoji(session, {shortcode: 'a', url: 'https://x.example/new'}, true)
+    await setOwnEmoji(
+      session,
+      {shortcode: 'a', url: 'https://x.example/new'},
+      true,
+    )
     await sent(setEmojiSetUsed(session, set, true))
-    expect(held(relay, 10030).tags).toEqual([['emoji', 'a', 'https://x.example/new'], ['client', 'x'], ['a', set]])
+    expect(held(relay, 10030).tags).toEqual([
+      ['emoji', 'a', 'https://x.example/new'],
+      ['client', 'x'],
+      ['a', set],
+    ])
     await sent(setBadgeWorn(session, {definition: two, award: key(2)}, true))
-    expect(held(relay, 10008).tags.map(tag => tag[1])).toEqual([one, key(1), two, key(2)])
+    expect(held(relay, 10008).tags.map(tag => tag[1])).toEqual([
+      one,
+      key(1),
+      two,
+      key(2),
+    ])
     await sent(setBadgeWorn(session, {definition: one, award: key(1)}, false))
-    expect(held(relay, 10008).tags).toEqual([['a', two], ['e', key(2)]])
+    expect(held(relay, 10008).tags).toEqual([
+      ['a', two],
+      ['e', key(2)],
+    ])
   })
 })
 
 describe('mutes', () => {
   test('new ones are private, and old ones stay in their half, also from NIP-04', async () => {
-    const content = nip04.encrypt(me.secret, me.pubkey, JSON.stringify([['t', 'x'], ['word', 'ＯＬＤ']]))
+    const content = nip04.encrypt(
+      me.secret,
+      me.pubkey,
+      JSON.stringify([
+        ['t', 'x'],
+        ['word', 'ＯＬＤ'],
+      ]),
+    )
     const relay = await startRelay({}, [list(10000, people(2), {content})])
     const session = await start(relay)
     await setMuted(session, {type: 'user', value: key(1)}, true)
@@ -161,21 +249,37 @@ describe('mutes', () => {
     await setMuted(session, word('old'), false)
     await sent(setMuted(session, word(' Spam '), true))
     expect(held(relay, 10000).tags).toEqual(people(1))
-    expect(unseal(held(relay, 10000))).toEqual([['t', 'x'], ['word', 'spam']])
+    expect(unseal(held(relay, 10000))).toEqual([
+      ['t', 'x'],
+      ['word', 'spam'],
+    ])
   })
 
   test('when the relay never answers, nothing is published, the mute holds over a restart, and it syncs later', async () => {
-    const relay = await startRelay({silent: true}, [list(10000, [], {content: seal([['word', 'old']])})])
+    const relay = await startRelay({silent: true}, [
+      list(10000, [], {content: seal([['word', 'old']])}),
+    ])
     const session = await start(relay)
     session.pool.timing.answer = 300
-    expect(await sent(setMuted(session, word('spam'), true))).toMatchObject({status: 'waiting'})
+    expect(await sent(setMuted(session, word('spam'), true))).toMatchObject({
+      status: 'waiting',
+    })
     const restarted = await startSession()
     expect(muteRuleOf(restarted).hidesText('SPAM')).toBe(true)
     expect(relay.published).toEqual([])
-    await eventually(() => expect(restarted.pool.stateOf(relay.url)).toBe('open'))
+    await eventually(() =>
+      expect(restarted.pool.stateOf(relay.url)).toBe('open'),
+    )
     relay.switches.silent = false
     relay.disconnect()
-    await eventually(() => expect(unseal(held(relay, 10000))).toEqual([['word', 'old'], ['word', 'spam']]), 30_000)
+    await eventually(
+      () =>
+        expect(unseal(held(relay, 10000))).toEqual([
+          ['word', 'old'],
+          ['word', 'spam'],
+        ]),
+      30_000,
+    )
   })
 
   test.each([
@@ -184,19 +288,31 @@ describe('mutes', () => {
   ])('content that is %s is never overwritten', async (_, content) => {
     const relay = await startRelay({}, [list(10000, people(1), {content})])
     const session = await start(relay)
-    expect(await sent(setMuted(session, word('spam'), true))).toMatchObject({status: 'stuck'})
+    expect(await sent(setMuted(session, word('spam'), true))).toMatchObject({
+      status: 'stuck',
+    })
     expect(relay.published).toEqual([])
-    expect(mutesOf(session)).toMatchObject({users: [key(1)], words: ['spam'], unreadable: true})
+    expect(mutesOf(session)).toMatchObject({
+      users: [key(1)],
+      words: ['spam'],
+      unreadable: true,
+    })
   })
 
   test('at no moment of a start is a privately muted post allowed', async () => {
-    const relay = await startRelay({}, [list(10000, [], {content: seal([['word', 'spam']])})])
+    const relay = await startRelay({}, [
+      list(10000, [], {content: seal([['word', 'spam']])}),
+    ])
     const first = await start(relay)
     await eventually(() => expect(mutesOf(first).words).toEqual(['spam']))
     relay.switches.silent = true
-    const [spam, plain] = ['spam', 'ham'].map(content => person('other').sign({content}))
+    const [spam, plain] = ['spam', 'ham'].map(content =>
+      person('other').sign({content}),
+    )
     const verdicts = []
-    const stop = useSessionStore.subscribe(({session}) => verdicts.push(muteRuleOf(session).hidesEvent(spam)))
+    const stop = useSessionStore.subscribe(({session}) =>
+      verdicts.push(muteRuleOf(session).hidesEvent(spam)),
+    )
     const session = await startSession()
     stop()
     await eventually(() => {
@@ -210,7 +326,9 @@ describe('mutes', () => {
     const relay = await startRelay()
     const session = await startSession({relays: [relay]})
     await setMuted(session, word('spam'), true)
-    await expect(setMuted(session, word('　'), true)).rejects.toThrow('入力してください')
+    await expect(setMuted(session, word('　'), true)).rejects.toThrow(
+      '入力してください',
+    )
     expect(mutesOf(await startSession()).words).toEqual(['spam'])
     expect(relay.connectionCount).toBe(0)
   })
@@ -220,12 +338,19 @@ describe('when no list is found', () => {
   test('an imported key is asked first; declining drops a follow and keeps a mute on the device', async () => {
     const relay = await startRelay()
     const session = await start(relay)
-    for (const saving of [() => setFollowing(session, NEW, true), () => setMuted(session, word('spam'), true)]) {
+    for (const saving of [
+      () => setFollowing(session, NEW, true),
+      () => setMuted(session, word('spam'), true),
+    ]) {
       const {sending} = await saving()
       await answerPrompt(false)
       await sending
     }
-    expect([relay.published, ownList(session, 3).tags, mutesOf(session).words]).toEqual([[], [], ['spam']])
+    expect([
+      relay.published,
+      ownList(session, 3).tags,
+      mutesOf(session).words,
+    ]).toEqual([[], [], ['spam']])
     const {sending} = await setFollowing(session, NEW, true)
     await answerPrompt(true)
     await sending
@@ -235,7 +360,9 @@ describe('when no list is found', () => {
   test('a key made here is not asked', async () => {
     const relay = await startRelay()
     const session = await start(relay)
-    useAccounts.setState(({accounts}) => ({accounts: accounts.map(a => ({...a, origin: 'created'}))}))
+    useAccounts.setState(({accounts}) => ({
+      accounts: accounts.map(a => ({...a, origin: 'created'})),
+    }))
     await sent(setFollowing(session, NEW, true))
     expect(held(relay, 3).tags).toEqual([['p', NEW]])
   })
@@ -246,23 +373,31 @@ describe('failures', () => {
     const relay = await startRelay({}, [list(3, people(1000))])
     const session = await start(relay)
     await sent(setFollowing(session, NEW, true))
-    expect(useOverlays.getState().toast.detail).toMatch(/大きすぎる.*72KB.*64KB/)
+    expect(useOverlays.getState().toast.detail).toMatch(
+      /大きすぎる.*72KB.*64KB/,
+    )
     expect(isUnsent(journalOf(me.pubkey, 3))).toBe(true)
     expect(readFollows(ownList(session, 3))).toHaveLength(1001)
   })
 
   test('a failed edit is rebuilt on a newer base, not resent', async () => {
-    const relay = await startRelay({refuse: 'blocked: no'}, [list(3, people(1))])
+    const relay = await startRelay({refuse: 'blocked: no'}, [
+      list(3, people(1)),
+    ])
     await sent(setFollowing(await start(relay), NEW, true))
     relay.switches.refuse = undefined
     relay.seed([list(3, people(3), {age: 500})])
     await startSession()
-    await eventually(() => expect(held(relay, 3).tags).toEqual([...people(3), ['p', NEW]]))
+    await eventually(() =>
+      expect(held(relay, 3).tags).toEqual([...people(3), ['p', NEW]]),
+    )
   })
 
   test('offline, a follow is refused; a secret key is never taken in', async () => {
     const session = await start(await startRelay())
-    await expect(saveProfile(session, {about: me.nsec})).rejects.toThrow('秘密鍵')
+    await expect(saveProfile(session, {about: me.nsec})).rejects.toThrow(
+      '秘密鍵',
+    )
     useOnline.setState(false, true)
     await expect(setFollowing(session, NEW, true)).rejects.toThrow('オフライン')
     expect([0, 3].flatMap(kind => journalOf(me.pubkey, kind).edits)).toEqual([])
@@ -275,26 +410,47 @@ describe('failures', () => {
     await eventually(() => expect(ownList(session, 3).tags).toHaveLength(50))
     relay.seed([list(3, [])])
     for (let n = 1; n < 8; n++) await sent(setFollowing(session, key(n), true))
-    await eventually(() => expect(earlierTable.get(me.pubkey, '3')).toHaveLength(5))
+    await eventually(() =>
+      expect(earlierTable.get(me.pubkey, '3')).toHaveLength(5),
+    )
     expect(earlierTable.get(me.pubkey, '3')).toContainEqual(full)
   })
 })
 
 test('applying relays publishes only the change, and leaves a dropped relay alone', async () => {
-  const [kept, dropped, unlisted] = [await startRelay(), await startRelay(), await startRelay()]
-  const others = [['r', 'not a relay'], ['alt', 'relays']]
-  kept.seed([list(10002, [['r', `${kept.url}/`], ['r', dropped.url], ...others])])
+  const [kept, dropped, unlisted] = [
+    await startRelay(),
+    await startRelay(),
+    await startRelay(),
+  ]
+  const others = [
+    ['r', 'not a relay'],
+    ['alt', 'relays'],
+  ]
+  kept.seed([
+    list(10002, [['r', `${kept.url}/`], ['r', dropped.url], ...others]),
+  ])
   const session = await start(kept, dropped, unlisted)
   await eventually(() => expect(dropped.clients.size).toBe(1))
   await applyRelays(
     session,
-    relayRecord.get(me.pubkey).map(relay =>
-      relay.url === dropped.url
-        ? {...relay, enabled: false}
-        : {...relay, read: relay.url !== kept.url || relay.purpose !== 'feed'},
-    ),
+    relayRecord
+      .get(me.pubkey)
+      .map(relay =>
+        relay.url === dropped.url
+          ? {...relay, enabled: false}
+          : {
+              ...relay,
+              read: relay.url !== kept.url || relay.purpose !== 'feed',
+            },
+      ),
   )
-  await eventually(() => expect(held(kept, 10002).tags).toEqual([['r', kept.url, 'write'], ...others]))
+  await eventually(() =>
+    expect(held(kept, 10002).tags).toEqual([
+      ['r', kept.url, 'write'],
+      ...others,
+    ]),
+  )
   session.pool.wake()
   await eventually(() => expect(dropped.clients.size).toBe(0))
   expect([dropped.connectionCount, dropped.published]).toEqual([1, []])
