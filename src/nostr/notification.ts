@@ -42,6 +42,8 @@ export type Notice = {
   /** The root and the parent of a reply. */
   threads?: Reference[]
   text?: string
+  /** Its text was too long to store, so it cannot be judged until the event is at hand again. */
+  textless?: boolean
   expires?: number
   /** It turned up in a period that had been fetched before, so its date does not make it history. */
   late?: boolean

@@ -6,6 +6,7 @@ import {type Notice, noticeFilter, readNotice} from '#/nostr/notification'
 import {dayOf} from '#/nostr/notificationDigest'
 import {readRepost} from '#/nostr/repost'
 
+import {loadEvent} from '../queries/events'
 import {CONTENT_PURPOSES, relaysFor} from '../relays'
 import type {Session} from '../session'
 import {useRows} from '../storage/rows'
@@ -55,12 +56,12 @@ export class Collector {
     this.restored = true
     const stops = [
       pool.store.added.listen(event => this.learn(event)),
-      // Replies are shown whole, and judged on their whole text.
+      // Replies are shown whole, so their events are needed.
       pool.store.keep(({id}) => this.notices.get(id)?.text !== undefined),
       pool.stateChanged.listen(({relay, state}) => {
         if (state !== 'open' || !this.sources.has(relay)) return
         this.withdrawals.forget()
-        this.targets.retry()
+        this.findMissing()
       }),
       useRows.subscribe(() => this.followRelays()),
     ]
@@ -97,8 +98,14 @@ export class Collector {
   }
 
   retry(): void {
-    this.targets.retry()
+    this.findMissing()
     for (const source of this.all()) if (source.hasFailed) source.retry()
+  }
+
+  private findMissing(): void {
+    this.targets.retry()
+    for (const {id, textless} of this.notices.values())
+      if (textless) void loadEvent(this.session, id)
   }
 
   private all(): Source[] {
@@ -160,14 +167,15 @@ export class Collector {
     const {store} = this.session.pool
     const event = store.peek(notice.id)
     if (event) this.complete(notice, event)
+    else if (notice.textless) void loadEvent(this.session, notice.id)
     this.notices.set(notice.id, notice)
     this.targets.find(notice)
     this.changed.emit([notice])
   }
 
-  /** A stored notice holds only the start of a long text. */
   private complete(notice: Notice, event: NostrEvent): void {
-    if (notice.text !== undefined) notice.text = event.content
+    if (notice.textless)
+      Object.assign(notice, {text: event.content, textless: undefined})
     if (this.session.pool.store.isDeleted(event)) notice.withdrawn = true
   }
 

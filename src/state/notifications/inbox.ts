@@ -187,7 +187,8 @@ export class Inbox {
     const isAhead = notice.at > now + CLOCK_TOLERANCE
     if (isAhead || (expires > now && expires < Infinity)) this.timed.add(notice)
     else this.timed.delete(notice)
-    if (notice.withdrawn || isAhead || expires <= now) return undefined
+    if (notice.withdrawn || notice.textless) return undefined
+    if (isAhead || expires <= now) return undefined
 
     const {factOf} = this.collector.targets
     const post = target && ownTarget(target, this.session.owner, factOf)

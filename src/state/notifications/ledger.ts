@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import {z} from 'zod'
 
 import {getOrCreate} from '#/lib/collections'
-import {byteLength, parseJson, truncate} from '#/lib/text'
+import {byteLength, parseJson} from '#/lib/text'
 import {nowSeconds} from '#/lib/time'
 import {CLOCK_TOLERANCE, type Reference} from '#/nostr/event'
 import {
@@ -25,7 +25,7 @@ export type Ledger = {
 }
 
 const MOST_BYTES = 1_000_000
-const LONGEST_TEXT = 500
+const LONGEST_TEXT = 1000
 /** A row's id, date and punctuation. */
 const ROW_BYTES = 96
 
@@ -44,6 +44,7 @@ const detailsSchema = z.object({
   reaction: z.string().optional(),
   threads: z.array(z.string()).optional(),
   text: z.string().optional(),
+  textless: z.boolean().optional(),
   expires: z.number().optional(),
   late: z.boolean().optional(),
   withdrawn: z.boolean().optional(),
@@ -100,10 +101,8 @@ export function saveLedger(owner: string, ledger: Ledger): Promise<void> {
       keptSince = at + 1
       break
     }
-    const json = JSON.stringify({
-      ...rest,
-      text: text && truncate(text, LONGEST_TEXT),
-    })
+    const fits = (text?.length ?? 0) <= LONGEST_TEXT
+    const json = JSON.stringify({...rest, ...(fits ? {text} : {textless: true})})
     rows.push([id, at, indexIn(people, pubkey), indexIn(details, json)])
     room -= ROW_BYTES
     const name = notice.target ? nameOfTarget(notice.target) : ''

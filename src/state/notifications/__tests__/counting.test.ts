@@ -130,8 +130,8 @@ describe.each(['Asia/Tokyo', 'America/New_York'])('in %s', zone => {
     await expectRows(inbox, [{post: post.id, people: 1, chips: [['+', 1]]}])
     expect(inbox.state.unread).toBe(1)
 
+    for (const relay of relays) relay.switches.silent = true
     const again = await startInbox()
-    await loadAll(again.inbox)
     await expectRows(again.inbox, [{people: 1}])
     await setMuted(again.session, {type: 'user', value: mio.pubkey}, false)
     again.applyMutes()
