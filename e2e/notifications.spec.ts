@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright'
 
-import {person} from '#sandbox/person'
 import {seedSample} from '#sandbox/sample'
 import {cast} from '#sandbox/sample/cast'
 
@@ -9,21 +8,26 @@ import {
   chipsOf,
   expectClosed,
   openDrawer,
+  quickFan,
   reaction,
   toHinata,
 } from './support/inbox'
+import {named} from './support/posts'
 
 const {hinata, mio, ren, sota} = cast
 const now = () => Math.floor(Date.now() / 1000)
 const post = hinata.sign({content: '新作のプリン', created_at: 1_700_000_000})
-const named = (who, name) => who.sign({kind: 0, content: `{"name":"${name}"}`})
 const NAMES = [named(mio, 'みお'), named(ren, '蓮'), named(sota, 'そうた')]
 
 async function scrollTo(page, locator) {
   await page.mouse.move(200, 500)
   await expect(async () => {
-    await page.mouse.wheel(0, 450)
-    await expect(locator).toBeInViewport({timeout: 250})
+    await expect(locator)
+      .toBeInViewport({timeout: 250})
+      .catch(async error => {
+        await page.mouse.wheel(0, 450)
+        throw error
+      })
   }).toPass({intervals: [0]})
 }
 
@@ -248,8 +252,8 @@ test('5,000 reactions in 80 emoji are counted exactly, and the drawer answers me
   page,
   site,
 }) => {
-  test.setTimeout(240_000)
-  const fans = Array.from({length: 1250}, (_, i) => person(`fan ${i}`))
+  test.slow()
+  const fans = Array.from({length: 1250}, (_, i) => quickFan(i))
   const noon = Date.parse('2025-06-10T03:00:00Z') / 1000
   const face = n => String.fromCodePoint(0x1f600 + n)
   // Everyone uses the first; the other 79 share the rest.

@@ -1,3 +1,6 @@
+import {schnorr} from '@noble/curves/secp256k1.js'
+import {getEventHash} from 'nostr-tools/pure'
+
 import {cast} from '#sandbox/sample/cast'
 
 import {expect, shown} from './fixtures'
@@ -22,3 +25,28 @@ export async function openDrawer(page) {
 
 export const expectClosed = page =>
   expect(page.getByTestId('notifications')).toHaveCount(0)
+
+/**
+ * A person whose signatures are valid and cost only a hash, for crowds. Every
+ * nonce is 1, which gives the key away: it must never sign anything real.
+ */
+export function quickFan(index) {
+  const {BASE, Fn} = schnorr.Point
+  const hex = number => number.toString(16).padStart(64, '0')
+  const key = BigInt(index + 2)
+  const {x, y} = BASE.multiplyUnsafe(key).toAffine()
+  const secret = y % 2n === 0n ? key : Fn.neg(key)
+  const [pubkey, r] = [hex(x), hex(BASE.x)]
+  return {
+    pubkey,
+    sign(template) {
+      const id = getEventHash({...template, pubkey})
+      const challenge = schnorr.utils.taggedHash(
+        'BIP0340/challenge',
+        Buffer.from(r + pubkey + id, 'hex'),
+      )
+      const e = BigInt(`0x${Buffer.from(challenge).toString('hex')}`)
+      return {...template, pubkey, id, sig: r + hex(Fn.create(1n + e * secret))}
+    },
+  }
+}

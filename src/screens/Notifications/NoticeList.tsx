@@ -12,7 +12,6 @@ import {ItemRow} from './ItemRow'
 import {type Expansion, type Line, linesOf, type TabId} from './lines'
 import {ListEnd} from './ListEnd'
 
-const ROWS_AT_A_TIME = 60
 const NEAR_END = 15
 const AT_TOP = 8
 /** A row counts as seen once it has been on screen this long. */
@@ -25,16 +24,15 @@ export function NoticeList({tab, open, faces, emptyHint}: Props) {
   const inbox = useInbox()
   const days = useInboxState(state => state.days)
   const {bottom} = useSafeAreaInsets()
-  const [most, setMost] = useState(ROWS_AT_A_TIME)
+  const [reached, setReached] = useState(Infinity)
   const [expanded, setExpanded] = useState<
     Record<string, Expansion | undefined>
   >({})
   const [[first, last], setInView] = useState([0, -1])
   // At the top, new rows push in; further down, what is being read stays put.
   const [scrolled, setScrolled] = useState(false)
-  const {lines, hasMore} = linesOf(days, tab, most, expanded)
+  const {lines, hasMore} = linesOf(days, tab, reached, expanded)
   const nearEnd = last >= lines.length - NEAR_END
-  if (hasMore && nearEnd) setMost(most + ROWS_AT_A_TIME)
 
   useEffect(() => {
     if (!open) return
@@ -85,6 +83,10 @@ export function NoticeList({tab, open, faces, emptyHint}: Props) {
         const indices = viewableItems.flatMap(({index}) => index ?? [])
         if (indices.length > 0)
           setInView([Math.min(...indices), Math.max(...indices)])
+        const ranks = viewableItems.map(({item}) =>
+          item && 'row' in item ? item.row.rank : Infinity,
+        )
+        setReached(before => Math.min(before, ...ranks))
       }}
       contentContainerStyle={{paddingBottom: bottom + space.xl}}
       ListFooterComponent={

@@ -29,6 +29,7 @@ export type Line = {key: string} & (
 )
 
 const FIRST_REACTORS = 10
+const ROWS_AHEAD = 60
 
 function linesOfRow(row: Row, expansion: Expansion | undefined): Line[] {
   const {key} = row
@@ -46,21 +47,24 @@ function linesOfRow(row: Row, expansion: Expansion | undefined): Line[] {
   ]
 }
 
-/** The tab's first `most` rows under their headings. The rest cost nothing until they are scrolled to. */
+/**
+ * The tab's rows under their headings, down to the rank that was scrolled to
+ * and a few screens beyond. The rest cost nothing, however many they are.
+ */
 export function linesOf(
   days: readonly Day[],
   tab: TabId,
-  most: number,
+  reached: number,
   expanded: Readonly<Record<string, Expansion | undefined>>,
 ): {lines: Line[]; hasMore: boolean} {
   const parts: Line[][] = []
-  let count = 0
+  let ahead = 0
   for (const {start, rows} of days) {
-    const before = count
+    const before = parts.length
     for (const row of rows) {
       if (tab !== 'all' && TAB_OF[row.type] !== tab) continue
-      if (count === most) return {lines: parts.flat(), hasMore: true}
-      if (count++ === before)
+      if (row.rank < reached && ahead++ === ROWS_AHEAD) return {lines: parts.flat(), hasMore: true}
+      if (parts.length === before)
         parts.push([{type: 'day', key: String(start), start}])
       parts.push(linesOfRow(row, expanded[row.key]))
     }
