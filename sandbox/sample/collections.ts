@@ -3,7 +3,7 @@ import {type NostrEvent, referenceOf} from '#/nostr/event'
 import type {Person} from '../person'
 import {cast, type Scene} from './cast'
 
-const {hinata, sota, mio, ren, koharu, yuzu, kaede} = cast
+const {hinata, sota, mio, ren, koharu, yuzu} = cast
 
 const DAY = 60 * 24
 
@@ -50,11 +50,11 @@ export const collections: Scene = ({minutesAgo, picture}) => {
     '喫茶ひなたの常連さん',
     '雨の日も通ってくださる方へ。いつもの席を空けてお待ちしています。',
   )
-  const letter = badge(
-    kaede,
-    'letter',
-    'おたより採用',
-    '夜ふかしラジオで、おたよりを読ませていただいた記念です。',
+  const taster = badge(
+    koharu,
+    'taster',
+    '新作の味見係',
+    '試作の和菓子に、いつも正直な感想をくださる方へ。',
   )
   const early = badge(
     ren,
@@ -85,10 +85,10 @@ export const collections: Scene = ({minutesAgo, picture}) => {
     uses(sota, [animals]),
     uses(mio, [cats, animals]),
     uses(koharu, [animals, cafe]),
-    ...[regular, letter, early],
+    ...[regular, taster, early],
     ...worn(ren, early, hinata, 20),
     ...worn(hinata, regular, mio, 9),
     award(hinata, regular, sota, 3 * DAY),
-    award(kaede, letter, hinata, 170),
+    award(koharu, taster, hinata, 170),
   ]
 }

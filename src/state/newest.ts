@@ -10,18 +10,18 @@ import {publish} from './publish'
 import {chosenRelays, type Purpose} from './relays'
 import type {Session} from './session'
 
-/** Asks afresh for the version at an address, before it is replaced. `answered` is false if no relay did. */
+/** Asks afresh for the version at an address, before it is replaced. `answered` says how many relays did. */
 export async function fetchNewest(
   {owner, pool}: Session,
   address: string,
   purpose: Purpose,
-): Promise<{event: NostrEvent | undefined; answered: boolean}> {
+): Promise<{event: NostrEvent | undefined; answered: 'all' | 'some' | 'none'}> {
   assertOnline()
-  const {complete} = await pool.query(
-    chosenRelays(owner, purpose),
-    findEvents([address]),
-  )
-  return {event: pool.store.get(address), answered: complete.length > 0}
+  const relays = chosenRelays(owner, purpose)
+  const {length} = (await pool.query(relays, findEvents([address]))).complete
+  const answered =
+    length === 0 ? 'none' : length < relays.length ? 'some' : 'all'
+  return {event: pool.store.get(address), answered}
 }
 
 export const confirmOverwrite = (): Promise<boolean> =>

@@ -1,7 +1,7 @@
 import Award from 'lucide-react-native/icons/award'
 
-import {Thumbnail} from '../Avatar'
+import {Emblem} from '../Emblem'
 
 export function BadgeImage({url, size}: {url?: string; size: number}) {
-  return <Thumbnail url={url} size={size} radius={size / 4} fallback={Award} />
+  return <Emblem url={url} size={size} fallback={Award} />
 }

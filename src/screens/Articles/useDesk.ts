@@ -11,7 +11,7 @@ import {AppState} from 'react-native'
 import type {ScreenProps} from '#/lib/routes'
 import {eventCode, referenceCode} from '#/nostr/codes'
 import type {Desk, DeskState} from '#/state/drafts/desk'
-import {discardLocal} from '#/state/drafts/relayDrafts'
+import {retireDraftOf} from '#/state/drafts/relayDrafts'
 import {confirm} from '#/state/overlays'
 import {useStored} from '#/state/queries/events'
 import {useSession} from '#/state/session'
@@ -57,8 +57,7 @@ export function useDesk(desk: Desk): DeskState {
 
   useEffect(() => {
     if (!article) return
-    // A draft that cannot be deleted now is deleted when the drafts are next listed.
-    if (localId) discardLocal(session, localId).catch(() => {})
+    void retireDraftOf(session, article)
     if (!isOnTop) return
     const {routes} = navigation.getState()
     navigation.dispatch(
@@ -66,7 +65,7 @@ export function useDesk(desk: Desk): DeskState {
         ? StackActions.pop()
         : StackActions.replace('Article', {code: eventCode(article)}),
     )
-  }, [session, navigation, article, localId, isOnTop])
+  }, [session, navigation, article, isOnTop])
 
   return state
 }

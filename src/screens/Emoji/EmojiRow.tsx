@@ -1,11 +1,10 @@
 import type {ReactNode} from 'react'
 import {StyleSheet, View} from 'react-native'
 
+import {Emblem} from '#/components/Emblem'
 import {Text} from '#/components/Text'
 import type {CustomEmoji} from '#/nostr/customEmoji'
 import {space} from '#/theme'
-
-import {EmojiImage} from './EmojiImage'
 
 /** One emoji with its shortcode, and any buttons at the row's end. */
 export function EmojiRow({
@@ -17,7 +16,7 @@ export function EmojiRow({
 }) {
   return (
     <View testID="emoji-row" style={styles.row}>
-      <EmojiImage url={emoji.url} size={36} />
+      <Emblem url={emoji.url} size={36} />
       <Text selectable size={16} style={styles.code}>
         {`:${emoji.shortcode}:`}
       </Text>

@@ -2,6 +2,7 @@ import {t} from '@lingui/core/macro'
 import {View} from 'react-native'
 
 import {Button} from '#/components/Button'
+import {Emblem} from '#/components/Emblem'
 import {PersonName} from '#/components/PersonName'
 import {Text} from '#/components/Text'
 import {Touchable} from '#/components/Touchable'
@@ -15,8 +16,6 @@ import {useEvent} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
 import {HAIRLINE, space, themed, TOUCH} from '#/theme'
-
-import {EmojiImage} from './EmojiImage'
 
 const SAMPLE_SIZE = 5
 
@@ -64,7 +63,7 @@ export function SetRow({address}: {address: string}) {
             </Text>
             <View style={styles.sample}>
               {set.emoji.slice(0, SAMPLE_SIZE).map(({url}, i) => (
-                <EmojiImage key={i} url={url} size={32} />
+                <Emblem key={i} url={url} size={32} />
               ))}
             </View>
           </>

@@ -60,6 +60,6 @@ test('every emoji and badge screen shows the sample', async () => {
     await seen(text)
   }
   await openTab('受け取り')
-  await seen('おたより採用')
+  await seen('新作の味見係')
   await seen('プロフィールから外す')
 })

@@ -112,12 +112,18 @@ export class Desk {
     const relays = writeRelays(session, {purpose: 'article'})
     await assertNoSecret(plainText(fields))
     const origin = this.row
-    const previous = await this.fetchPrevious()
+    const {event: previous, answered} = origin.address
+      ? await fetchDraft(session, origin.address)
+      : {}
+    if (answered === 'none')
+      throw new UserError(t`リレーから応答がありません。`)
     const diverged =
       !!previous &&
       holdsArticle(previous) &&
       !origin.known.includes(previous.id)
-    const continues = !diverged && !(previous && isLegacyDraft(previous))
+    // A silent relay may hold another device's version, so the draft moves instead of replacing it.
+    const continues =
+      answered === 'all' && !diverged && !(previous && isLegacyDraft(previous))
     const address =
       (continues && origin.address) || draftAddress(session.owner, randomId())
     const event = await signForSending(
@@ -169,15 +175,6 @@ export class Desk {
     if (await delivered) return event
     const failure = pendingTable.get(session.owner, event.id)?.failure
     throw new UserError(failure ? `${failure}。` : t`公開できませんでした。`)
-  }
-
-  private async fetchPrevious(): Promise<NostrEvent | undefined> {
-    const {address} = this.row
-    if (!address) return undefined
-    const {event, answered} = await fetchDraft(this.session, address)
-    // Silence may hide a newer version from another device.
-    if (!answered) throw new UserError(t`リレーから応答がありません。`)
-    return event
   }
 
   private write(change: Partial<LocalDraft> = {}) {

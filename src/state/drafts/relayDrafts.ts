@@ -48,19 +48,26 @@ export async function eraseOrigin(
 
 const inTurn = createSerialRunner()
 
-/** Deletes a text from this device and the relays. */
-export const discardLocal = (session: Session, id: string): Promise<void> =>
+/** Deletes the texts that pass the test, from this device and the relays. */
+const discard = (session: Session, test: (local: LocalDraft) => boolean) =>
   inTurn(async () => {
-    const local = localDrafts.get(session.owner, id)
-    if (!local) return
-    await eraseOrigin(session, local)
-    await removeIfUnchanged(session.owner, local)
+    for (const local of localDrafts.all(session.owner).filter(test)) {
+      await eraseOrigin(session, local)
+      await removeIfUnchanged(session.owner, local)
+    }
   })
+
+/** Deletes the draft that became this accepted article. If it fails, listing the drafts tries again. */
+export const retireDraftOf = (
+  session: Session,
+  article: NostrEvent,
+): Promise<void> =>
+  discard(session, local => local.publishedAs === article.id).catch(() => {})
 
 export const deleteDraft = (
   session: Session,
   entry: DraftEntry,
 ): Promise<void> =>
   entry.local
-    ? discardLocal(session, entry.local.id)
+    ? discard(session, local => local.id === entry.key)
     : erase(session, entry.event)

@@ -5,7 +5,7 @@ import {draftsFilter} from '#/nostr/draft'
 import {referenceOf} from '#/nostr/event'
 
 import {readDraft} from '../drafts/open'
-import {discardLocal} from '../drafts/relayDrafts'
+import {retireDraftOf} from '../drafts/relayDrafts'
 import {
   draftCopies,
   type DraftEntry,
@@ -50,11 +50,8 @@ export function useDrafts() {
     'article',
   )
   useEffect(() => {
-    for (const {id, publishedAs} of localDrafts.all(owner)) {
-      if (accepted.some(article => article.id === publishedAs))
-        discardLocal(session, id).catch(ignore)
-    }
-  }, [session, owner, accepted])
+    for (const article of accepted) void retireDraftOf(session, article)
+  }, [session, accepted])
 
   const entries = useMemo(
     () => listDrafts(locals, [...undeleted, ...current, ...timeline.events]),

@@ -11,7 +11,7 @@ import {cast} from '#sandbox/sample/cast'
 import {eventually, startRelay, startSession} from '#test/world'
 
 import {openDesk} from '../open'
-import {deleteDraft, discardLocal} from '../relayDrafts'
+import {deleteDraft, retireDraftOf} from '../relayDrafts'
 import {draftCopies, listDrafts, localDrafts} from '../tables'
 
 const me = cast.hinata
@@ -36,6 +36,9 @@ const nipDraft = (d, content, created_at = nowSeconds() - 100, tags = []) =>
       key,
     ),
   })
+
+const refuseReading = ([type, id], reply) =>
+  type === 'REQ' && (reply(['CLOSED', id, 'blocked: no']), true)
 
 async function start(events = [], switches = {}) {
   const relay = await startRelay(switches, events)
@@ -161,10 +164,36 @@ test('a draft is not replaced while no relay says what it holds', async () => {
   const first = nipDraft('x', '最初')
   const {session, relay} = await start([first])
   const desk = await write(session, 'こちら', {address: referenceOf(first)})
-  relay.switches.intercept = ([type, id], reply) =>
-    type === 'REQ' && (reply(['CLOSED', id, 'blocked: no']), true)
+  relay.switches.intercept = refuseReading
   await expect(desk.saveDraft()).rejects.toThrow(/応答がありません/)
   expect([onRelay(relay), onDevice()]).toEqual([['最初'], ['こちら']])
+})
+
+test("another device's version on a relay that did not answer survives a save", async () => {
+  const first = nipDraft('x', '最初')
+  const quick = await startRelay({}, [first])
+  const mute = await startRelay({intercept: refuseReading}, [
+    nipDraft('x', 'あちら', first.created_at + 30),
+  ])
+  const session = await startSession({relays: [quick, mute], people: [me]})
+  const desk = await write(session, 'こちら', {address: referenceOf(first)})
+  await desk.saveDraft()
+  await eventually(() => {
+    expect(mute.published).toHaveLength(2)
+    expect([onRelay(quick), onRelay(mute)]).toEqual([
+      ['こちら'],
+      ['あちら', 'こちら'],
+    ])
+  })
+})
+
+test('text written in another window after publishing is not deleted with the draft', async () => {
+  const {session} = await start()
+  const desk = await write(session, '公開する')
+  const article = await desk.publish()
+  await (await write(session, '続き', {localId: desk.state.localId})).flush()
+  await retireDraftOf(session, article)
+  expect(onDevice()).toEqual(['続き'])
 })
 
 test('two windows on one local draft keep both texts', async () => {
@@ -213,7 +242,7 @@ test("publishing another client's draft keeps its tags, and only then is it blan
     ['client', 'other'],
   ])
   expect(onRelay(relay)).toEqual(['本文'])
-  await discardLocal(session, desk.state.localId)
+  await retireDraftOf(session, article)
   await eventually(() => expect(onRelay(relay)).toEqual([]))
   expect(
     listDrafts(localDrafts.all(me.pubkey), [
@@ -228,8 +257,7 @@ test('neither publishing nor deleting removes a version written elsewhere since'
   const {session, relay} = await start([draft])
   const desk = await write(session, '公開する', {address: referenceOf(draft)})
   relay.seed([nipDraft('x', 'あちら', draft.created_at + 30)])
-  await desk.publish()
-  await discardLocal(session, desk.state.localId)
+  await retireDraftOf(session, await desk.publish())
   await deleteDraft(session, listDrafts([], [draft])[0])
   await eventually(() => expect(pendingTable.all(me.pubkey)).toEqual([]))
   expect([onRelay(relay), onDevice()]).toEqual([['あちら'], []])

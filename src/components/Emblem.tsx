@@ -2,13 +2,15 @@ import {Image} from 'expo-image'
 import ImageOff from 'lucide-react-native/icons/image-off'
 import {useState} from 'react'
 
-import {Icon} from '#/components/Icon'
+import {Icon, type LucideIcon} from './Icon'
 
-/** Decoration: its shortcode or its set's name stands beside it. */
-export function EmojiImage({url, size}: {url: string; size: number}) {
+type Props = {url?: string; size: number; fallback?: LucideIcon}
+
+/** An emoji or a badge, whole and unframed, since most have a shape of their own. It is decoration. */
+export function Emblem({url, size, fallback = ImageOff}: Props) {
   const [broken, setBroken] = useState<string>()
-  if (broken === url)
-    return <Icon icon={ImageOff} size={size} color="divider" />
+  if (!url || broken === url)
+    return <Icon icon={fallback} size={size} color="outline" />
   return (
     <Image
       source={url}
