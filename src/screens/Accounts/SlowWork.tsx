@@ -1,19 +1,16 @@
 import {t} from '@lingui/core/macro'
 import {useEffect, useRef, useState} from 'react'
 import {View} from 'react-native'
-import {createStore, useStore} from 'zustand'
 
 import {Button} from '#/components/Button'
 import {Text} from '#/components/Text'
 import type {Work} from '#/keys/lockedKey'
+import {atLowPriority} from '#/platform/lowPriority'
 import {radius, space, themed} from '#/theme'
 
 /** Runs password stretching with progress, until it is cancelled or its screen is left. */
 export function useSlowWork() {
-  // A store renders at once. React's own updates would queue behind scrypt's slices in a browser.
-  const [progress] = useState(() =>
-    createStore<number | undefined>(() => undefined),
-  )
+  const [percent, setPercent] = useState<number>()
   const running = useRef<AbortController>(undefined)
   useEffect(() => () => running.current?.abort(), [])
 
@@ -23,16 +20,16 @@ export function useSlowWork() {
   ): Promise<{result: T} | undefined> {
     running.current = new AbortController()
     const {signal} = running.current
-    progress.setState(0)
-    return task({signal, onProgress: percent => progress.setState(percent)})
+    setPercent(0)
+    return atLowPriority(() => task({signal, onProgress: setPercent}))
       .then(
         result => (signal.aborted ? undefined : {result}),
         error => (signal.aborted ? undefined : Promise.reject(error)),
       )
-      .finally(() => progress.setState(undefined))
+      .finally(() => setPercent(undefined))
   }
   return {
-    percent: useStore(progress),
+    percent,
     run,
     cancel: () => running.current?.abort(),
   }
