@@ -11,9 +11,20 @@ export const GROUP_LENGTH = 5
 const SEPARATORS =
   /[\s\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212\u30fc]/g
 
+/** An nsec written down with its group numbers, as the backup screen shows it. */
+const NUMBERED = new RegExp(
+  Array.from({length: Math.ceil(NSEC_LENGTH / GROUP_LENGTH)}, (_, i) => {
+    const length = Math.min(GROUP_LENGTH, NSEC_LENGTH - i * GROUP_LENGTH)
+    return `${i + 1}[.:)番]{0,2}(${i === 0 ? 'nsec1' : `\\w{${length}}`})`
+  }).join('[,、]?'),
+  'g',
+)
+
 /** A key as it was meant, however it was typed. */
 export const compact = (typed: string): string =>
-  fold(typed).replace(SEPARATORS, '')
+  fold(typed)
+    .replace(SEPARATORS, '')
+    .replace(NUMBERED, (_, ...found) => found.slice(0, -2).join(''))
 
 export const writeNsec = (secret: Uint8Array): string => nsecEncode(secret)
 

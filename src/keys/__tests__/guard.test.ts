@@ -26,6 +26,12 @@ test.each([
   ['in groups over lines', groupsOf(stranger.nsec).join(' \n')],
   ['over lines in JSON', JSON.stringify(groupsOf(stranger.nsec).join('\n'))],
   ['in groups in a URL', encodeURI(groupsOf(stranger.nsec).join(' '))],
+  [
+    'with its group numbers',
+    groupsOf(stranger.nsec)
+      .map((group, i) => `${i + 1}. ${group}`)
+      .join('\n'),
+  ],
   ['with its end cut off', stranger.nsec.slice(0, 55)],
   ['with a typo', `${stranger.nsec.slice(0, 12)}o${stranger.nsec.slice(13)}`],
   ['in a URL', `https://example.com/?key=${stranger.nsec}&x=1`],

@@ -69,6 +69,14 @@ test.each([
   expect(parseSecret(text)).toEqual({problem})
 })
 
+test.each([' ', '. ', '番：', '）'])(
+  'a backup with its group numbers, each followed by "%s", is the same key',
+  mark => {
+    const lines = groupsOf(nsec).map((group, i) => `${i + 1}${mark}${group}`)
+    expect(parseSecret(lines.join('\n'))).toEqual({secret})
+  },
+)
+
 test('the largest valid value is accepted', () => {
   expect(parseSecret(`${ORDER.slice(0, -1)}0`).secret).toHaveLength(32)
 })

@@ -33,7 +33,7 @@ function Backup({pubkey}: {pubkey: string}) {
     <>
       <Callout
         tone="warning"
-        text={t`秘密鍵を知った人は、あなたとして投稿できます。あとから変えることはできません。まわりに人がいないことを確かめてください。`}
+        text={t`秘密鍵を知った人は、あなたとして投稿できます。秘密鍵はあとから変えられません。まわりに人がいないことを確かめてください。`}
       />
       {!!nsec && <KeyGroups nsec={nsec} />}
       {!!reveal.error && <Callout tone="error" text={reveal.error} />}
@@ -63,7 +63,7 @@ function Backup({pubkey}: {pubkey: string}) {
 export function ShowScreen({route}: ScreenProps<'KeyShow'>) {
   return (
     <SecretScreen
-      title={t`秘密鍵のバックアップ`}
+      title={t`鍵のバックアップ`}
       code={route.params.code}
       body={Backup}
     />

@@ -100,11 +100,7 @@ export function KeyGroups({nsec}: {nsec: string}) {
               role="group"
               aria-label={t`${number}番、${spelled}`}
               style={styles.group}>
-              <Text
-                size={12}
-                color="faint"
-                selectable={false}
-                style={styles.number}>
+              <Text size={12} color="faint" selectable={false}>
                 {number}
               </Text>
               <Text
@@ -152,12 +148,5 @@ const useStyles = themed(colors => ({
   code: {flex: 1, minWidth: 0, padding: space.md},
   groups: {flexWrap: 'wrap', padding: space.sm},
   // Three to a row, and fewer when the text is too large for that.
-  group: {
-    minWidth: '33%',
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: 6,
-    paddingVertical: space.sm,
-  },
-  number: {minWidth: 18, textAlign: 'right'},
+  group: {minWidth: '33%', paddingHorizontal: space.sm, paddingVertical: 6},
 }))
