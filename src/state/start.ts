@@ -4,6 +4,7 @@ import {findNewKey} from '#/keys/newKey'
 import {expireCopiedSecret} from '#/platform/secretClipboard'
 
 import {resumeAccount, useAccounts} from './accounts'
+import {syncListsOfEverySession} from './lists/sync'
 import {go, rootNavigation} from './navigation'
 import {confirm} from './overlays'
 import {useSessionStore} from './session'
@@ -47,6 +48,7 @@ rootNavigation.addListener('ready', () => {
 export async function startApp(): Promise<void> {
   expireCopiedSecret()
   await loadRows()
+  syncListsOfEverySession()
   await resumeAccount()
   unfinished = await findUnfinished()
 }

@@ -3,15 +3,19 @@ import * as Lock from 'expo-local-authentication'
 import * as Capture from 'expo-screen-capture'
 import * as SecureStore from 'expo-secure-store'
 import {encrypt} from 'nostr-tools/nip49'
+import {getPublicKey} from 'nostr-tools/pure'
 import {AppState, Platform} from 'react-native'
 
 import {storeAccount} from '#/keys/keyStore'
 import {groupsOf} from '#/keys/keyText'
 import {beginNewKey, goToCheck, readNewKey} from '#/keys/newKey'
+import {parseSecret} from '#/keys/parseSecret'
 import {App} from '#/shell/App'
 import {useAccounts} from '#/state/accounts'
 import {rootNavigation} from '#/state/navigation'
 import {useOnline} from '#/state/online'
+import {relayRecord} from '#/state/relays'
+import {READER} from '#/state/storage/records'
 import {cast} from '#sandbox/sample/cast'
 import {renderApp} from '#test/renderApp'
 import {eventually, startRelay} from '#test/world'
@@ -160,6 +164,8 @@ test('a key made before a kill returns at its step, and its name outlasts being 
   await renderApp({relays: [relay]})
   await screen.findByText('控えを確かめる')
   await act(async () => useOnline.setState(false, true))
+  const pubkey = getPublicKey(parseSecret(nsec).secret)
+  await relayRecord.update(pubkey, () => relayRecord.get(READER))
 
   // Android's back button, and the header's.
   await act(async () => rootNavigation.goBack())
