@@ -5,6 +5,8 @@ import {useEffect, useEffectEvent, useState} from 'react'
 import {View} from 'react-native'
 
 import {webUrl} from '#/lib/url'
+import {attempt} from '#/state/overlays'
+import {assertNoSecret} from '#/state/secretGuard'
 import {radius, space} from '#/theme'
 
 import {Thumbnail} from '../Avatar'
@@ -68,10 +70,14 @@ export function ImageField({
         inputMode="url"
         placeholder="https://"
         onChangeText={text => {
+          // The typed address replaces a photo that has not arrived.
+          if (busy) attachments.reset()
           setTyped(text)
           onChange(text)
         }}
-        onBlur={() => setShown(typed)}
+        onBlur={() =>
+          void attempt(() => assertNoSecret(typed).then(() => setShown(typed)))
+        }
         before={
           <Thumbnail
             url={shown === typed ? webUrl(shown) : undefined}
