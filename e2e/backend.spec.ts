@@ -280,3 +280,56 @@ test('the check mark shows only when the domain names this pubkey', async ({
   standIn.switches = {status: 500}
   await expectNoMark(cast.mio)
 })
+
+test('a preview that holds an NG word is not shown', async ({
+  app,
+  page,
+  site,
+  standIn,
+}) => {
+  site.seed([
+    cast.mio.sign({content: LINK}),
+    cast.hinata.sign({kind: 10000, tags: [['word', '切通し']]}),
+  ])
+  await app.open()
+  await expect(shown(page, 'link-card')).toBeVisible()
+  standIn.lookups.length = 0
+  await app.importKey(cast.hinata)
+  await expect.poll(() => standIn.lookups).toContainEqual({url: LINK})
+  await page.waitForTimeout(500)
+  await expect(shown(page, 'post')).toBeVisible()
+  await expect(shown(page, 'link-card')).toHaveCount(0)
+})
+
+test('a profile takes an uploaded picture and a typed banner, and waits for the upload', async ({
+  app,
+  page,
+  site,
+  standIn,
+}) => {
+  const banner = `${site.origin}/sample/banner/a.png`
+  const created_at = Math.floor(Date.now() / 1000) - 600
+  site.seed([
+    cast.hinata.sign({kind: 0, created_at, content: '{"name":"hinata"}'}),
+  ])
+  standIn.switches = {status: 500}
+  await app.open('/settings/profile', {as: cast.hinata})
+  await page.getByRole('textbox', {name: 'バナー画像'}).fill(banner)
+  await choose(
+    page,
+    button(page, 'アイコン画像を写真から選ぶ'),
+    await cameraPhoto(60, 80),
+  )
+  await expect(shown(page, 'attachment-error')).toBeVisible()
+  await expect(button(page, '保存')).toBeDisabled()
+  standIn.switches = {}
+  await button(page, '再試行').click()
+  await button(page, '保存').click()
+  await expect
+    .poll(() =>
+      site.relays[0].published
+        .filter(e => e.kind === 0)
+        .map(e => JSON.parse(e.content)),
+    )
+    .toMatchObject([{banner, picture: `${standIn.url}/media/1.jpg`}])
+})

@@ -7,14 +7,16 @@ import {config} from '#/lib/config'
 import {useOnline} from '../online'
 import {assertNoSecret} from '../secretGuard'
 import {useSetting} from '../settings'
+import {useMuteRule} from '../visibility'
 
 /** Lists mount only the rows on screen; one that scrolls past faster than this asks for nothing. */
 const DWELL_MS = 250
 const KEPT_MS = 10 * 60_000
 
-/** The link's preview, or nothing while it loads, when it fails and when previews are off. */
+/** The link's preview, or nothing while it loads, when it fails or holds an NG word, and when previews are off. */
 export function usePreview(url: string): Preview | undefined {
   const wanted = useSetting('linkPreviews') && !!config.apiUrl
+  const {hidesText} = useMuteRule()
   const online = useOnline()
   const [dwelt, setDwelt] = useState<string>()
   useEffect(() => {
@@ -32,5 +34,6 @@ export function usePreview(url: string): Preview | undefined {
     staleTime: KEPT_MS,
     gcTime: KEPT_MS,
   })
-  return (wanted && data) || undefined
+  if (!wanted || !data) return undefined
+  return hidesText(`${data.title}\n${data.description}`) ? undefined : data
 }
