@@ -1,7 +1,7 @@
 import {cast} from '#sandbox/sample/cast'
 
 import {button, expect, shown, shownText, test} from './support/fixtures'
-import {openAccounts, shownGroups} from './support/keys'
+import {shownGroups} from './support/keys'
 
 const {hinata, mio} = cast
 const BANNER = 'オフラインです。保存済み'
@@ -67,7 +67,8 @@ test('offline, what was read still reads, typing and backup work, sending waits,
   await expect(shown(page, 'article-body')).toContainText('記事の本文です')
   await button(page, '戻る').click()
   await shown(page, 'footer').getByText('ホーム').click()
-  await openAccounts(page)
+  await button(page, 'メニュー').click()
+  await button(page, 'アカウント').click()
   await page.getByRole('button', {name: /バックアップ/}).click()
   await button(page, '秘密鍵を表示').click()
   expect((await shownGroups(page)).join('')).toBe(hinata.nsec)

@@ -97,15 +97,12 @@ export function keepOwnLists(pool: RelayPool, pubkey: string): void {
   })
 
   const filters = ownListFilters(pubkey)
-  const asked = new Set<string>()
+  const unanswered = new Set<string>()
   const fetchFrom = async (relay: string) => {
-    asked.add(relay)
-    if ((await pool.ask(relay, filters)) === 'partial') asked.delete(relay)
+    if ((await pool.ask(relay, filters)) === 'partial') unanswered.add(relay)
   }
   chosenRelays(pubkey, 'feed').forEach(fetchFrom)
-  // This also covers a relay that is chosen later.
   pool.stateChanged.listen(({relay, state}) => {
-    const isChosen = chosenRelays(pubkey, 'feed').includes(relay)
-    if (state === 'open' && isChosen && !asked.has(relay)) void fetchFrom(relay)
+    if (state === 'open' && unanswered.delete(relay)) void fetchFrom(relay)
   })
 }

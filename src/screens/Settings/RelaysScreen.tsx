@@ -57,7 +57,13 @@ export function RelaysScreen() {
   function rows(state: RelayConfig['state']) {
     const listed = ofPurpose.filter(relay => relay.state === state)
     if (listed.length === 0)
-      return <Text color="secondary" style={styles.inset}>{t`ありません`}</Text>
+      return (
+        <Text color="secondary" style={styles.inset}>
+          {state === 'inUse'
+            ? t`使用中のリレーはありません`
+            : t`候補のリレーはありません`}
+        </Text>
+      )
     return listed.map(relay => (
       <RelayRow
         key={relay.url}

@@ -3,6 +3,7 @@ import {z} from 'zod'
 import {unique} from '#/lib/collections'
 import {Kind} from '#/nostr/kinds'
 import type {ListEdit} from '#/nostr/listEdit'
+import {ownListFilters} from '#/nostr/ownLists'
 import {
   readLegacyRelays,
   readRelayList,
@@ -37,6 +38,18 @@ function usesOf(configs: readonly RelayConfig[], purpose: Purpose) {
   return new Map(uses.map(use => [use.url, use]))
 }
 
+/** A relay that is new to the feed may hold a newer profile or lists. */
+async function saveRelays(
+  {owner, pubkey, pool}: Session,
+  change: (relays: RelayConfig[]) => RelayConfig[],
+): Promise<void> {
+  const before = chosenRelays(owner, 'feed')
+  await relayRecord.update(owner, change)
+  pool.keepOnly(chosenRelays(owner))
+  const added = chosenRelays(owner, 'feed').filter(url => !before.includes(url))
+  if (pubkey) void pool.query(added, ownListFilters(pubkey))
+}
+
 /** Puts the relays that are on into use, and announces only what the user changed. */
 export async function applyRelays(
   session: Session,
@@ -48,8 +61,7 @@ export async function applyRelays(
   }))
   const {owner, pubkey, pool} = session
   const previous = relayRecord.get(owner)
-  await relayRecord.update(owner, () => next)
-  pool.keepOnly(chosenRelays(owner))
+  await saveRelays(session, () => next)
   if (!pubkey) return
   for (const {purpose, kind, toEdit} of ANNOUNCED) {
     const [before, after] = [usesOf(previous, purpose), usesOf(next, purpose)]
@@ -96,7 +108,7 @@ export async function adoptRelays(
   relays: readonly RelayUse[],
 ): Promise<void> {
   const urls = new Set(relays.map(({url}) => url))
-  await relayRecord.update(session.owner, configs => [
+  await saveRelays(session, configs => [
     ...configs.filter(r => r.purpose !== 'feed' || !urls.has(r.url)),
     ...relays.map(
       use =>

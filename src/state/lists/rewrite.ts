@@ -12,7 +12,7 @@ import {readRelayList} from '#/nostr/relayList'
 
 import {useAccounts} from '../accounts'
 import {useOnline} from '../online'
-import {confirm, useOverlays} from '../overlays'
+import {confirm, showToast, useOverlays} from '../overlays'
 import {newestList, restoreOwnLists} from '../ownLists'
 import {signForSending, writeRelays} from '../publish'
 import {isSuperseded} from '../refusals'
@@ -74,11 +74,9 @@ async function fetchNewest(session: Session, kind: number): Promise<string[]> {
   return answered
 }
 
-const noSheetIsOpen = () =>
+const overlayChange = () =>
   new Promise<void>(resolve => {
-    if (!useOverlays.getState().sheet) return resolve()
-    const stop = useOverlays.subscribe(({sheet}) => {
-      if (sheet) return
+    const stop = useOverlays.subscribe(() => {
       stop()
       resolve()
     })
@@ -91,7 +89,8 @@ async function mayStartList(session: Session, kind: number): Promise<boolean> {
   const {signed, declined} = journalOf(owner, kind)
   if (account?.origin === 'created' || signed.length > 0) return true
   if (declined) return false
-  await noSheetIsOpen()
+  // The question would dismiss whatever the user has opened meanwhile.
+  while (useOverlays.getState().sheet) await overlayChange()
   if (ended.aborted) return false
   const name = listName(kind)
   const agreed = await confirm({
@@ -104,6 +103,7 @@ async function mayStartList(session: Session, kind: number): Promise<boolean> {
   await changeJournal(owner, kind, journal =>
     kind === Kind.Mutes ? {...journal, declined: true} : withoutUnsent(journal),
   )
+  showToast(t`${name}は送信しませんでした`)
   return false
 }
 
