@@ -434,16 +434,14 @@ test('applying relays publishes only the change, and leaves a dropped relay alon
   await eventually(() => expect(dropped.clients.size).toBe(1))
   await applyRelays(
     session,
-    relayRecord
-      .get(me.pubkey)
-      .map(relay =>
-        relay.url === dropped.url
-          ? {...relay, enabled: false}
-          : {
-              ...relay,
-              read: relay.url !== kept.url || relay.purpose !== 'feed',
-            },
-      ),
+    relayRecord.get(me.pubkey).map(relay =>
+      relay.url === dropped.url
+        ? {...relay, enabled: false}
+        : {
+            ...relay,
+            read: relay.url !== kept.url || relay.purpose !== 'feed',
+          },
+    ),
   )
   await eventually(() =>
     expect(held(kept, 10002).tags).toEqual([
