@@ -41,7 +41,8 @@ function Tile({
   onRemove(): void
 }) {
   const styles = useStyles()
-  const percent = Math.round(progress * 100)
+  // Not done until the server has answered.
+  const percent = Math.min(99, Math.round(progress * 100))
   return (
     <View testID="attachment" style={styles.tile}>
       <Image
