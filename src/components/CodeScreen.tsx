@@ -5,9 +5,11 @@ import {type ReactNode, useState} from 'react'
 
 import {readEventCode} from '#/nostr/codes'
 import type {NostrEvent} from '#/nostr/event'
+import {purposeOfKind} from '#/state/purpose'
 import {useEvent} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 
+import {HintButtons} from './post/HintButtons'
 import {Screen} from './Screen'
 import {AbsentState, BadLinkState, EmptyState} from './States'
 
@@ -32,7 +34,7 @@ export function CodeScreen<T>({
 }: Props<T>) {
   const {pubkey} = useSession()
   const pointer = readEventCode(code)
-  const query = useEvent(pointer?.reference)
+  const query = useEvent(pointer?.reference, purposeOfKind(pointer ?? {}))
   const [opened, setOpened] = useState<NostrEvent>()
   if (editing && !opened && query.event) setOpened(query.event)
   const event = opened ?? query.event
@@ -44,7 +46,9 @@ export function CodeScreen<T>({
       {!pointer ? (
         <BadLinkState />
       ) : !event ? (
-        <AbsentState query={query} />
+        <AbsentState query={query}>
+          <HintButtons pointer={pointer} />
+        </AbsentState>
       ) : value ? (
         <EmptyState icon={KeyRound} message={t`作成した人だけが操作できます`} />
       ) : (
