@@ -18,6 +18,7 @@ import {rootNavigation} from '#/state/navigation'
 import {useSession} from '#/state/session'
 import {COLUMN, HAIRLINE, themed, useColors, useScheme} from '#/theme'
 
+import {drawerFirst} from './drawerFirst'
 import {DrawerHost} from './DrawerHost'
 import {Footer} from './Footer'
 import {linking, stateFor, tabRouteName} from './links'
@@ -42,6 +43,7 @@ function BrokenScreen() {
 function TabStack({first}: {first: Tab}) {
   return (
     <Stack.Navigator
+      UNSTABLE_router={drawerFirst}
       initialRouteName={first}
       screenOptions={{headerShown: false}}
       screenLayout={({children}) => (
@@ -62,6 +64,7 @@ function TabStack({first}: {first: Tab}) {
 function Main() {
   return (
     <BottomTabs.Navigator
+      UNSTABLE_router={drawerFirst}
       backBehavior="history"
       screenOptions={{headerShown: false}}
       tabBar={props => <Footer {...props} />}>
