@@ -52,7 +52,9 @@ test('two accounts: react, badge, open, breakdown, undo, gone', async ({
   const drawer = await openDrawer(page)
   const group = shown(page, 'notification-group')
   await expect(shown(page, 'notification-day')).toHaveText('今日')
-  await expect(group).toContainText('みおさんがリアクションしました新作のプリン')
+  await expect(group).toContainText(
+    'みおさんがリアクションしました新作のプリン',
+  )
   await expect.poll(() => chipsOf(group)).toEqual(['いいね 1件', '😂 1件'])
   await shown(page, 'notification-expand').click()
   await expect(shown(page, 'reactor')).toHaveAccessibleName(/みお.*😂/)
@@ -150,13 +152,22 @@ test('the bell stops at 99+, older days load on scroll under a pinned heading, a
   const drawer = await openDrawer(page)
   const reading = drawer.getByText('昔の話20。')
   await scrollTo(page, reading)
-  await expect(shown(page, 'notification-pinned-day')).toContainText(/月\d+日\(/)
+  await expect(shown(page, 'notification-pinned-day')).toContainText(
+    /月\d+日\(/,
+  )
   await page.waitForTimeout(500)
   const before = await reading.boundingBox()
   site.seed(Array.from({length: 110}, (_, i) => mention(`新しい話${i}`, now())))
-  await expect(page.getByTestId('notifications-unread').last()).toHaveText('99+')
+  await expect(page.getByTestId('notifications-unread').last()).toHaveText(
+    '99+',
+  )
   await page.waitForTimeout(500)
   expect((await reading.boundingBox()).y).toBeCloseTo(before.y, -1)
+  await button(page, '新着99件以上').click()
+  await expect(
+    shown(page, 'notification-item').filter({hasText: '新しい話'}).first(),
+  ).toBeVisible()
+  await expect(drawer.getByRole('heading', {name: '今日'})).toBeInViewport()
 })
 
 for (const [timezoneId, lastSecond] of [

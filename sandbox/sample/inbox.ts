@@ -94,15 +94,6 @@ export const inbox: Scene = ({minutesAgo, picture, relay}) => {
     [['q', anniversary.id, relay, hinata.pubkey], toHer],
   )
 
-  const badge = `30009:${kaede.pubkey}:postcard`
-  add(kaede, 9 * DAY, 30009, '', [
-    ['d', 'postcard'],
-    ['name', 'おたより採用'],
-    ['description', '夜ふかしラジオでおたよりが読まれた方へ'],
-    ['image', picture('badge', 'postcard')],
-  ])
-  add(kaede, 3 * HOUR, 8, '', [['a', badge], toHer])
-
   const article = `30023:${hinata.pubkey}:coffee-beans`
   const onArticle = [['a', article, relay], toHer, ['k', '30023']]
   react(onArticle, 2 * DAY, '+ ☕ 📝 + ☕', 1)

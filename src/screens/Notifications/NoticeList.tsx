@@ -1,8 +1,16 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list'
-import {useEffect, useState} from 'react'
+import {t} from '@lingui/core/macro'
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list'
+import ArrowUp from 'lucide-react-native/icons/arrow-up'
+import {useEffect, useRef, useState} from 'react'
+import {StyleSheet, View} from 'react-native'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
 import {Boundary} from '#/components/Boundary'
+import {Button} from '#/components/Button'
 import {useInbox, useInboxState} from '#/state/notifications'
 import {space} from '#/theme'
 
@@ -29,9 +37,16 @@ export function NoticeList({tab, open, faces, emptyHint}: Props) {
     Record<string, Expansion | undefined>
   >({})
   const [[first, last], setInView] = useState([0, -1])
-  // At the top, new rows push in; further down, what is being read stays put.
-  const [scrolled, setScrolled] = useState(false)
-  const {lines, hasMore} = linesOf(days, tab, reached, expanded)
+  // At the top, new rows push in; further down, they wait behind a pill.
+  const [ceiling, setCeiling] = useState(Infinity)
+  const {lines, hasMore, held} = linesOf(
+    days,
+    tab,
+    {ceiling, reached},
+    expanded,
+  )
+  const topRank = lines.find(line => 'row' in line)?.row.rank ?? Infinity
+  const list = useRef<FlashListRef<Line>>(null)
   const nearEnd = last >= lines.length - NEAR_END
 
   useEffect(() => {
@@ -63,37 +78,56 @@ export function NoticeList({tab, open, faces, emptyHint}: Props) {
   }
 
   return (
-    <FlashList
-      testID="notification-list"
-      data={lines}
-      keyExtractor={line => line.key}
-      getItemType={line => line.type}
-      renderItem={info => (
-        <Boundary resetKey={info.item}>{draw(info)}</Boundary>
+    <View style={styles.fill}>
+      <FlashList
+        ref={list}
+        testID="notification-list"
+        data={lines}
+        keyExtractor={line => line.key}
+        getItemType={line => line.type}
+        renderItem={info => (
+          <Boundary resetKey={info.item}>{draw(info)}</Boundary>
+        )}
+        stickyHeaderIndices={lines.flatMap((line, i) =>
+          line.type === 'day' ? [i] : [],
+        )}
+        maintainVisibleContentPosition={{disabled: ceiling === Infinity}}
+        onScroll={({nativeEvent}) =>
+          setCeiling(nativeEvent.contentOffset.y > AT_TOP ? topRank : Infinity)
+        }
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={({viewableItems}) => {
+          const indices = viewableItems.flatMap(({index}) => index ?? [])
+          if (indices.length > 0)
+            setInView([Math.min(...indices), Math.max(...indices)])
+          const ranks = viewableItems.map(({item}) =>
+            item && 'row' in item ? item.row.rank : Infinity,
+          )
+          setReached(before => Math.min(before, ...ranks))
+        }}
+        contentContainerStyle={{paddingBottom: bottom + space.xl}}
+        ListFooterComponent={
+          hasMore ? null : (
+            <ListEnd count={lines.length} inView={nearEnd} hint={emptyHint} />
+          )
+        }
+      />
+      {held > 0 && (
+        <Button
+          size="small"
+          icon={ArrowUp}
+          label={held > 99 ? t`新着99件以上` : t`新着${held}件`}
+          style={styles.pill}
+          onPress={() =>
+            list.current?.scrollToOffset({offset: 0, animated: false})
+          }
+        />
       )}
-      stickyHeaderIndices={lines.flatMap((line, i) =>
-        line.type === 'day' ? [i] : [],
-      )}
-      maintainVisibleContentPosition={{disabled: !scrolled}}
-      onScroll={({nativeEvent}) =>
-        setScrolled(nativeEvent.contentOffset.y > AT_TOP)
-      }
-      viewabilityConfig={VIEWABILITY}
-      onViewableItemsChanged={({viewableItems}) => {
-        const indices = viewableItems.flatMap(({index}) => index ?? [])
-        if (indices.length > 0)
-          setInView([Math.min(...indices), Math.max(...indices)])
-        const ranks = viewableItems.map(({item}) =>
-          item && 'row' in item ? item.row.rank : Infinity,
-        )
-        setReached(before => Math.min(before, ...ranks))
-      }}
-      contentContainerStyle={{paddingBottom: bottom + space.xl}}
-      ListFooterComponent={
-        hasMore ? null : (
-          <ListEnd count={lines.length} inView={nearEnd} hint={emptyHint} />
-        )
-      }
-    />
+    </View>
   )
 }
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  pill: {position: 'absolute', top: space.xxxl, alignSelf: 'center', zIndex: 3},
+})

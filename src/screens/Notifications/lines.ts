@@ -50,24 +50,30 @@ function linesOfRow(row: Row, expansion: Expansion | undefined): Line[] {
 /**
  * The tab's rows under their headings, down to the rank that was scrolled to
  * and a few screens beyond. The rest cost nothing, however many they are.
+ * Rows above the `ceiling` are only counted, as `held`.
  */
 export function linesOf(
   days: readonly Day[],
   tab: TabId,
-  reached: number,
+  {ceiling, reached}: {ceiling: number; reached: number},
   expanded: Readonly<Record<string, Expansion | undefined>>,
-): {lines: Line[]; hasMore: boolean} {
+): {lines: Line[]; hasMore: boolean; held: number} {
   const parts: Line[][] = []
-  let ahead = 0
+  let [held, ahead] = [0, 0]
   for (const {start, rows} of days) {
     const before = parts.length
     for (const row of rows) {
       if (tab !== 'all' && TAB_OF[row.type] !== tab) continue
-      if (row.rank < reached && ahead++ === ROWS_AHEAD) return {lines: parts.flat(), hasMore: true}
+      if (row.rank > ceiling) {
+        held++
+        continue
+      }
+      if (row.rank < reached && ahead++ === ROWS_AHEAD)
+        return {lines: parts.flat(), hasMore: true, held}
       if (parts.length === before)
         parts.push([{type: 'day', key: String(start), start}])
       parts.push(linesOfRow(row, expanded[row.key]))
     }
   }
-  return {lines: parts.flat(), hasMore: false}
+  return {lines: parts.flat(), hasMore: false, held}
 }

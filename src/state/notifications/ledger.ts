@@ -102,7 +102,10 @@ export function saveLedger(owner: string, ledger: Ledger): Promise<void> {
       break
     }
     const fits = (text?.length ?? 0) <= LONGEST_TEXT
-    const json = JSON.stringify({...rest, ...(fits ? {text} : {textless: true})})
+    const json = JSON.stringify({
+      ...rest,
+      ...(fits ? {text} : {textless: true}),
+    })
     rows.push([id, at, indexIn(people, pubkey), indexIn(details, json)])
     room -= ROW_BYTES
     const name = notice.target ? nameOfTarget(notice.target) : ''

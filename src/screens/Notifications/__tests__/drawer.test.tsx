@@ -23,16 +23,23 @@ test('the banner and the bell announce a reaction, and the drawer breaks it down
   await renderApp({relays: [relay], people: [hinata]})
   await screen.findByText('新作のプリン')
   await waitFor(() =>
-    expect(relay.received.filter(([, , f]) => f?.['#p']?.[0] === hinata.pubkey).length).toBeGreaterThan(2),
+    expect(
+      relay.received.filter(([, , f]) => f?.['#p']?.[0] === hinata.pubkey)
+        .length,
+    ).toBeGreaterThan(2),
   )
-  relay.seed([mio.sign({kind: 7, content: '🍮', tags: [['e', post.id], toHer]})])
+  relay.seed([
+    mio.sign({kind: 7, content: '🍮', tags: [['e', post.id], toHer]}),
+  ])
   await screen.findByTestId('notification-banner')
   await fireEvent.press(await screen.findByLabelText('通知、未読1件'))
 
   const hidden = {includeHiddenElements: true}
   const group = await screen.findByTestId('notification-group', hidden)
   await waitFor(() =>
-    expect(group).toHaveTextContent(/みおさんがリアクションしました新作のプリン/),
+    expect(group).toHaveTextContent(
+      /みおさんがリアクションしました新作のプリン/,
+    ),
   )
   expect(screen.getByTestId('notification-item', hidden)).toHaveTextContent(
     /バッジが届きました/,
@@ -40,7 +47,9 @@ test('the banner and the bell announce a reaction, and the drawer breaks it down
   await fireEvent.press(within(group).getByLabelText('🍮 1件', hidden))
   await screen.findByLabelText('みお、🍮', hidden)
   await fireEvent.press(within(group).getByText('新作のプリン', hidden))
-  await waitFor(() => expect(rootNavigation.getCurrentRoute().name).toBe('Post'))
+  await waitFor(() =>
+    expect(rootNavigation.getCurrentRoute().name).toBe('Post'),
+  )
   await waitFor(() =>
     expect(screen.queryByTestId('notifications', hidden)).toBeNull(),
   )

@@ -113,7 +113,9 @@ test('a busy day is complete past a cap, says so until then, and a restart fetch
 test('older days are fetched only when asked for, and a relay that breaks off leaves its day marked', async () => {
   const likes = Array.from({length: 12}, (_, i) => like(mio, (i + 1) * 5 * DAY))
   const {inbox, relay} = await inboxWith(likes, {maxResults: 3})
-  await eventually(() => expect(inbox.state.relays).toMatchObject([{state: 'idle'}]))
+  await eventually(() =>
+    expect(inbox.state.relays).toMatchObject([{state: 'idle'}]),
+  )
   expect(inbox.state.days).toHaveLength(3)
 
   let pages = 0

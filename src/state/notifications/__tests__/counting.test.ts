@@ -112,7 +112,11 @@ describe.each(['Asia/Tokyo', 'America/New_York'])('in %s', zone => {
     const {inbox, session, applyMutes, relays} = await inboxWith()
     const now = nowSeconds()
     const mine = sign(me, 1, '途中の返信', [['e', theirs.id, '', 'root']])
-    const deep = [['e', theirs.id, '', 'root'], ['e', mine.id, '', 'reply'], toMe]
+    const deep = [
+      ['e', theirs.id, '', 'root'],
+      ['e', mine.id, '', 'reply'],
+      toMe,
+    ]
     relays[0].seed([
       mine,
       like(mio, '😡', post, now),
@@ -144,7 +148,15 @@ test('each kind of single item is told apart', async () => {
   const kinds = {
     mention: [1, `nostr:${me.npub} と nostr:${noteEncode(theirs.id)}`, []],
     quote: [1, '見て', [['q', post.id, '', me.pubkey]]],
-    comment: [1111, '感想', [['A', article], ['a', article], ['k', '30023']]],
+    comment: [
+      1111,
+      '感想',
+      [
+        ['A', article],
+        ['a', article],
+        ['k', '30023'],
+      ],
+    ],
     channel: [42, '部屋で', [['e', theirs.id, '', 'root']]],
     badge: [8, '', [['a', `30009:${mio.pubkey}:star`]]],
   }
