@@ -72,12 +72,12 @@ test("reads no account's secret to do so", async () => {
   expect(SecureStore.getItemAsync.mock.calls.join()).not.toContain('secret.')
 })
 
-test('finds a key at any place in a run of hex', () => {
+test('finds a key at any place in a run of hex', async () => {
   const digits = size =>
     fc.string({unit: fc.constantFrom(...'0123456789abcdef'), ...size})
   const key = digits({minLength: 64, maxLength: 64})
   const padding = digits({maxLength: 200, size: 'max'})
-  fc.assert(
+  await fc.assert(
     fc.property(padding, key, padding, (before, found, after) =>
       containsKey(before + found + after, [fingerprintOf(found)]),
     ),
