@@ -1,4 +1,4 @@
-import {articleTemplate, type ArticleFields} from '#/nostr/article'
+import {type ArticleFields, articleTemplate} from '#/nostr/article'
 import {eventCode} from '#/nostr/codes'
 import {referenceOf} from '#/nostr/event'
 

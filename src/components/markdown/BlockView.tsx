@@ -24,7 +24,8 @@ function Prose({source, size = 16, ...props}: TextProps & {source: string}) {
   const {scope} = use(ReadingContext)
   const parts = readParts(source, scope, {cards: true})
   return parts.map((part, i) => {
-    if (part.type === 'picture') return <Figure key={i} picture={part} />
+    if (part.type === 'picture')
+      return <Figure key={`${i} ${part.url}`} picture={part} />
     if (part.type === 'card')
       return <EventCard key={i} pointer={part.pointer} />
     return (

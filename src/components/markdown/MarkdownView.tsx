@@ -22,6 +22,7 @@ import {COLUMN, space} from '#/theme'
 import {Boundary} from '../Boundary'
 import {BlockView} from './BlockView'
 import {type Reading, ReadingContext} from './context'
+import {positionAt, scrollToPosition} from './position'
 import {usePreviewed} from './previewed'
 import {findHeading, plainText, readParts} from './runs'
 
@@ -78,7 +79,7 @@ export function MarkdownView({
       )
       const heading = headings[findHeading(texts, href)]
       if (heading)
-        void list.current?.scrollToIndex({index: blocks.indexOf(heading)})
+        void scrollToPosition(list, {index: blocks.indexOf(heading), offset: 0})
       else if (href === '#') list.current?.scrollToTop()
       else showToast(t`リンク先の見出しが見つかりません。`)
     }
@@ -98,22 +99,11 @@ export function MarkdownView({
     [code],
   )
 
-  function reportPosition(scrolled: number) {
-    const {current} = list
-    if (!current || !onMove) return
-    const y = scrolled - current.getFirstItemOffset()
-    const index = current.getFirstVisibleIndex()
-    const top = current.getLayout(index)?.y
-    onMove(y > 0 && top !== undefined ? {index, offset: y - top} : undefined)
-  }
-
   function restorePosition() {
     if (!startAt || items.length === 0) return
-    const isThere = startAt.index < items.length
-    void list.current?.scrollToIndex({
-      index: isThere ? startAt.index : items.length - 1,
-      viewOffset: isThere ? startAt.offset : 0,
-    })
+    // Comments may not have arrived yet, and an edit may have shortened the article.
+    const last = {index: items.length - 1, offset: 0}
+    void scrollToPosition(list, startAt.index > last.index ? last : startAt)
   }
 
   return (
@@ -154,7 +144,7 @@ export function MarkdownView({
           onLoad={restorePosition}
           onScroll={({nativeEvent}) =>
             nativeEvent.layoutMeasurement.height > 0 &&
-            reportPosition(nativeEvent.contentOffset.y)
+            onMove?.(positionAt(list, nativeEvent.contentOffset.y))
           }
           keyboardShouldPersistTaps="handled"
         />

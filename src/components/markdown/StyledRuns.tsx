@@ -24,9 +24,11 @@ function StyledRun({run, size}: {run: Run; size: FontSize}) {
   const styles = useStyles()
   const {follow} = use(ReadingContext)
   const {segment, bold, href} = run
+  // A hashtag or a mention has its own mark; other links must not rely on colour.
+  const isAddress = !!href || segment.type === 'url'
   const style = [
     run.italic && ITALIC,
-    !!href && styles.link,
+    isAddress && styles.link,
     run.struck && styles.struck,
     run.code && styles.code,
   ]
@@ -56,7 +58,7 @@ export const renderRuns = (runs: readonly Run[], size: FontSize) =>
   )
 
 const useStyles = themed(colors => ({
-  link: {textDecorationLine: 'underline'},
+  link: {color: colors.link, textDecorationLine: 'underline'},
   struck: {textDecorationLine: 'line-through', textDecorationStyle: 'solid'},
   code: {fontFamily: MONOSPACE, backgroundColor: colors.raised},
 }))

@@ -14,16 +14,18 @@ import {lineAt, tableRule} from './tableRule'
 
 export type {Env, SyntaxNode}
 
-/** Texts that have no `-->` left, so that many unclosed comments cost one search. */
-const unclosed = new WeakSet<object>()
+/** Each text's last search for `-->`, so that many unclosed comments cost one search. */
+const searches = new WeakMap<object, {from: number; found: number}>()
 
 function endOfComment(state: {src: string}, start: number): number | undefined {
-  if (!state.src.startsWith('<!--', start) || unclosed.has(state))
-    return undefined
-  const close = state.src.indexOf('-->', start + 2)
-  if (close >= 0) return close + 3
-  unclosed.add(state)
-  return undefined
+  if (!state.src.startsWith('<!--', start)) return undefined
+  const from = start + 2
+  let last = searches.get(state)
+  if (!last || from < last.from || (last.found >= 0 && from > last.found)) {
+    last = {from, found: state.src.indexOf('-->', from)}
+    searches.set(state, last)
+  }
+  return last.found < 0 ? undefined : last.found + 3
 }
 
 /** A comment that begins a line hides whole blocks, tables included. */
@@ -99,10 +101,15 @@ export const tokenizeBlocks = (body: string, env: Env = {}): Token[] =>
 export const parseBlocks = (body: string, env: Env): SyntaxNode[] =>
   tokensToAST(tokenizeBlocks(body, env))
 
+/** Deeper emphasis adds nothing to the look, and could overflow the stack. */
+const DEEPEST_LOOK = 32
+
 export function parseInline(source: string, env: Env): SyntaxNode[] {
   const tokens: Token[] = []
   markdown.inline.parse(source, markdown, env, tokens)
-  return tokensToAST(tokens)
+  return tokensToAST(
+    tokens.filter(({nesting, level}) => !nesting || level < DEEPEST_LOOK),
+  )
 }
 
 /** A link's address as it was typed, without the parser's percent-encoding. */

@@ -14,13 +14,8 @@ export type TableSource = {
 
 /** A row's cells. `\|` is a pipe within its cell, inside code too. */
 export function splitRow(line: string): string[] {
-  const cells: string[] = []
-  for (const part of line.trim().split('|')) {
-    const last = cells.at(-1)
-    if (last?.endsWith('\\'))
-      cells[cells.length - 1] = `${last.slice(0, -1)}\0${part}`
-    else cells.push(part)
-  }
+  // markdown-it has replaced every NUL, so one can stand for the escaped pipe.
+  const cells = line.trim().replaceAll('\\|', '\0').split('|')
   if (cells[0] === '') cells.shift()
   if (cells.at(-1) === '') cells.pop()
   return cells.map(cell => cell.trim().replaceAll('\0', '|'))

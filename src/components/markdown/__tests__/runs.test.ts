@@ -29,6 +29,11 @@ test.each([
   expect(plainText(partsOf(source))).toBe(text)
 })
 
+test('emphasis of any depth is read', () => {
+  const stars = '**'.repeat(20_000)
+  expect(runsOf(`${stars}a${stars}`)).toMatchObject([{text: 'a', bold: true}])
+})
+
 test('looks nest', () => {
   expect(runsOf('~~***[`a`](https://example.com)***~~')).toMatchObject([
     {

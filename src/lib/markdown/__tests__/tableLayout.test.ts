@@ -68,14 +68,12 @@ test('any table fills its room, keeps short text and figures whole, and pins at 
     word: fc.constant(0),
     isNumber: fc.boolean(),
   })
-  const anyRows = fc
-    .integer({min: 1, max: 12})
-    .chain(length =>
-      fc.array(fc.array(anyCell, {minLength: length, maxLength: length}), {
-        minLength: 1,
-        maxLength: 4,
-      }),
-    )
+  const anyRows = fc.integer({min: 1, max: 12}).chain(length =>
+    fc.array(fc.array(anyCell, {minLength: length, maxLength: length}), {
+      minLength: 1,
+      maxLength: 4,
+    }),
+  )
   fc.assert(
     fc.property(
       anyRows,
