@@ -230,6 +230,8 @@ test('a heading link jumps, and the position survives a table, leaving and a res
   await expect(shown(page, 'table-viewer')).toBeVisible()
   await button(page, '戻る').click()
   await isBack()
+  await page.waitForTimeout(1200)
+  await isBack()
   await page.reload()
   await isBack()
 })

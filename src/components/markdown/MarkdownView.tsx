@@ -22,9 +22,10 @@ import {COLUMN, space} from '#/theme'
 import {Boundary} from '../Boundary'
 import {BlockView} from './BlockView'
 import {type Reading, ReadingContext} from './context'
-import {positionAt, scrollToPosition} from './position'
+import {scrollToPosition, usePosition} from './position'
 import {usePreviewed} from './previewed'
 import {findHeading, plainText, readParts} from './runs'
+import {useDrawDistance} from './useDrawDistance'
 
 type Props = {
   body: string
@@ -99,12 +100,8 @@ export function MarkdownView({
     [code],
   )
 
-  function restorePosition() {
-    if (!startAt || items.length === 0) return
-    // Comments may not have arrived yet, and an edit may have shortened the article.
-    const last = {index: items.length - 1, offset: 0}
-    void scrollToPosition(list, startAt.index > last.index ? last : startAt)
-  }
+  const {restore, onScroll} = usePosition(list, startAt, onMove)
+  const {drawDistance, onLoad} = useDrawDistance()
 
   return (
     <View
@@ -141,11 +138,12 @@ export function MarkdownView({
           )}
           ListHeaderComponent={header}
           ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-          onLoad={restorePosition}
-          onScroll={({nativeEvent}) =>
-            nativeEvent.layoutMeasurement.height > 0 &&
-            onMove?.(positionAt(list, nativeEvent.contentOffset.y))
-          }
+          drawDistance={drawDistance}
+          onLoad={() => {
+            onLoad()
+            void restore()
+          }}
+          onScroll={onScroll}
           keyboardShouldPersistTaps="handled"
         />
       </ReadingContext>

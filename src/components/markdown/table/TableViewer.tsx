@@ -6,6 +6,7 @@ import type {TableSource} from '#/lib/markdown/tableRule'
 
 import {Divider} from '../../Row'
 import {useSidewaysOffset} from '../Sideways'
+import {useDrawDistance} from '../useDrawDistance'
 import {FRAME_WIDTH, TableFrame} from './TableFrame'
 import {TableRow} from './TableRow'
 import {useGrid} from './useGrid'
@@ -19,6 +20,7 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
   const room = size.width - FRAME_WIDTH
   const offset = useSidewaysOffset()
   const grid = useGrid(table, {room, offset, inList: true})
+  const drawing = useDrawDistance()
   const [headerHeight, setHeaderHeight] = useState(0)
   const pinsHeader = headerHeight <= size.height * MOST_HEADER
   const header = (
@@ -36,7 +38,7 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
       style={{height: size.height}}>
       {pinsHeader && header}
       <FlashList
-        testID="table-rows"
+        {...drawing}
         nestedScrollEnabled
         data={grid.rows.slice(1)}
         extraData={grid}
