@@ -227,7 +227,10 @@ test('a heading link jumps, and the position survives a table, leaving and a res
       .toBeLessThan(4)
 
   await button(page, '全画面で表示').click()
-  await expect(shown(page, 'table-viewer')).toBeVisible()
+  const viewer = shown(page, 'table-viewer')
+  await expect(viewer.getByRole('row').last()).toBeInViewport({ratio: 0.2})
+  // A short table's frame ends with its last row.
+  await expect.poll(async () => (await viewer.getByRole('table').boundingBox()).height).toBeLessThan(130)
   await button(page, '戻る').click()
   await isBack()
   await page.waitForTimeout(1200)

@@ -4,7 +4,6 @@ import {View} from 'react-native'
 
 import type {TableSource} from '#/lib/markdown/tableRule'
 
-import {Divider} from '../../Row'
 import {useSidewaysOffset} from '../Sideways'
 import {useDrawDistance} from '../useDrawDistance'
 import {FRAME_WIDTH, TableFrame} from './TableFrame'
@@ -22,7 +21,9 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
   const grid = useGrid(table, {room, offset, inList: true})
   const drawing = useDrawDistance()
   const [headerHeight, setHeaderHeight] = useState(0)
-  const pinsHeader = headerHeight <= size.height * MOST_HEADER
+  const [listHeight, setListHeight] = useState(Infinity)
+  const pinsHeader = headerHeight <= size.height * MOST_HEADER && grid.rows.length > 1
+  const needed = listHeight + (pinsHeader ? headerHeight : 0) + FRAME_WIDTH
   const header = (
     <View
       onLayout={({nativeEvent}) => setHeaderHeight(nativeEvent.layout.height)}>
@@ -35,7 +36,7 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
       room={room}
       offset={offset}
       rowCount={grid.rows.length}
-      style={{height: size.height}}>
+      style={{height: Math.min(size.height, Math.ceil(needed))}}>
       {pinsHeader && header}
       <FlashList
         {...drawing}
@@ -43,7 +44,7 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
         data={grid.rows.slice(1)}
         extraData={grid}
         renderItem={({index}) => <TableRow grid={grid} index={index + 1} />}
-        ListFooterComponent={Divider}
+        onContentSizeChange={(_, height) => height > 0 && setListHeight(height)}
         ListHeaderComponent={pinsHeader ? null : header}
         maintainVisibleContentPosition={{disabled: true}}
       />

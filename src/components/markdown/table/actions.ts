@@ -13,7 +13,7 @@ import {readRows} from './cells'
 
 export function describeSize({lines, alignments}: TableSource): string {
   const [rows, columns] = [lines.length - 1, alignments.length]
-  return t`${rows}行×${columns}列`
+  return rows > 0 ? t`${rows}行×${columns}列` : t`${columns}列`
 }
 
 async function copy(text: string): Promise<void> {
