@@ -230,7 +230,9 @@ test('a heading link jumps, and the position survives a table, leaving and a res
   const viewer = shown(page, 'table-viewer')
   await expect(viewer.getByRole('row').last()).toBeInViewport({ratio: 0.2})
   // A short table's frame ends with its last row.
-  await expect.poll(async () => (await viewer.getByRole('table').boundingBox()).height).toBeLessThan(130)
+  await expect
+    .poll(async () => (await viewer.getByRole('table').boundingBox()).height)
+    .toBeLessThan(130)
   await button(page, '戻る').click()
   await isBack()
   await page.waitForTimeout(1200)
@@ -338,4 +340,19 @@ test('an opened article is still readable when no relay answers', async ({
   await page.routeWebSocket(/.*/, socket => socket.close())
   await page.reload()
   await expect(cell(page, '値0-1')).toBeVisible()
+})
+
+test("a table in the editor's preview opens full screen, and the text is kept", async ({
+  app,
+  page,
+}) => {
+  await app.open('/articles/edit', {as: hinata})
+  const body = page.getByRole('textbox', {name: '本文'})
+  await body.fill(table(2, 10))
+  await page.getByRole('tab', {name: 'プレビュー'}).click()
+  await button(page, '全画面で表示').click()
+  await expect(shown(page, 'table-viewer')).toContainText('値1-9')
+  await expect(page).toHaveURL(/\/table\/1$/)
+  await button(page, '戻る').click()
+  await expect(cell(page, '値1-0')).toBeVisible()
 })

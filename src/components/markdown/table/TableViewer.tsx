@@ -22,7 +22,8 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
   const drawing = useDrawDistance()
   const [headerHeight, setHeaderHeight] = useState(0)
   const [listHeight, setListHeight] = useState(Infinity)
-  const pinsHeader = headerHeight <= size.height * MOST_HEADER && grid.rows.length > 1
+  const pinsHeader =
+    headerHeight <= size.height * MOST_HEADER && grid.rows.length > 1
   const needed = listHeight + (pinsHeader ? headerHeight : 0) + FRAME_WIDTH
   const header = (
     <View

@@ -116,9 +116,9 @@ describe('limits', () => {
     },
   )
 
-  test('cutting long text loses nothing and splits no character', () => {
+  test('cutting long text loses nothing and splits no character', async () => {
     const run = fc.tuple(fc.constantFrom('a', '\n', '𠮷', 'あ\n'), fc.nat(7000))
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(run, {maxLength: 4}), runs => {
         const text = runs.map(([unit, count]) => unit.repeat(count)).join('')
         const pieces = cutIntoPieces(text)

@@ -62,7 +62,7 @@ test('a larger font scale widens the columns, and unpins one that takes too much
   expect([usual.pinsFirstColumn, large.pinsFirstColumn]).toEqual([true, false])
 })
 
-test('any table fills its room, keeps short text and figures whole, and pins at most 40%', () => {
+test('any table fills its room, keeps short text and figures whole, and pins at most 40%', async () => {
   const anyCell = fc.record({
     line: fc.nat(40),
     word: fc.constant(0),
@@ -74,7 +74,7 @@ test('any table fills its room, keeps short text and figures whole, and pins at 
       maxLength: 4,
     }),
   )
-  fc.assert(
+  await fc.assert(
     fc.property(
       anyRows,
       fc.integer({min: 11, max: 48}),
