@@ -36,16 +36,20 @@ test('acceptance 7: the NG word "spam" hides a post with "SPAM", privately and o
     .toMatchObject([{kind: 10000, tags: []}])
   expect(JSON.stringify(site.relays[0].received)).not.toContain('spam')
 
-  await otherApp.open('/', {as: hinata})
-  await expect(shown(otherApp.page, 'post')).toHaveText([/ふつうの投稿/])
-  await otherApp.page.addInitScript(() => {
+  const other = otherApp.page
+  await other.addInitScript(() => {
     new MutationObserver(() => {
       window.flashed ||= document.body?.textContent.includes('Buy SPAM')
     }).observe(document, {childList: true, subtree: true})
   })
-  await otherApp.page.reload()
-  await expect(shown(otherApp.page, 'post')).toHaveText([/ふつうの投稿/])
-  expect(await otherApp.page.evaluate(() => window.flashed)).toBe(false)
+  await otherApp.open('/', {as: hinata})
+  await expect(shown(other, 'post')).toHaveText([/ふつうの投稿/])
+  await expect
+    .poll(() => other.evaluate(() => Object.keys(localStorage).join()))
+    .toContain('/list/10000')
+  await other.reload()
+  await expect(shown(other, 'post')).toHaveText([/ふつうの投稿/])
+  expect(await other.evaluate(() => window.flashed)).toBe(false)
 })
 
 test('muted users and threads are hidden, listed and unmuted', async ({

@@ -12,17 +12,20 @@ import {
   ownListFilters,
 } from '#/nostr/ownLists'
 import type {EventStore} from '#/relay/eventStore'
-import type {RelayPool} from '#/relay/pool'
+import {type RelayPool, waitAtMost} from '#/relay/pool'
 
 import {journals, withArrival} from './lists/journal'
 import {openMutes, secretMutesOf} from './lists/secretMutes'
 import {chosenRelays} from './relays'
-import {defineTable} from './storage/records'
+import {defineRecord, defineTable} from './storage/records'
 import {eventSchema} from './storage/schemas'
 
 /** Rows of both are keyed by kind. */
 const newestTable = defineTable('list', eventSchema)
 export const earlierTable = defineTable('earlierLists', z.array(eventSchema))
+
+/** Whether a relay has ever answered for the account's lists on this device. */
+const fetchedOnce = defineRecord('listsFetched', z.boolean(), false)
 
 const MOST_EARLIER = 5
 const EARLIER_BYTES = 600_000
@@ -84,10 +87,9 @@ export function keepOwnLists(pool: RelayPool, pubkey: string): void {
   store.keep(event => isOwnList(event, pubkey))
 
   const mutes = newestList(store, pubkey, Kind.Mutes)
-  if (mutes) {
-    secretMutesOf(store).setState({ready: false})
-    void openMutes(store, signer, mutes)
-  }
+  const secretMutes = secretMutesOf(store)
+  secretMutes.setState({ready: !mutes && fetchedOnce.get(pubkey)})
+  if (mutes) void openMutes(store, signer, mutes)
   store.added.listen(event => {
     if (!isOwnList(event, pubkey)) return
     // A copy that cannot be saved is fetched again at the next start.
@@ -98,10 +100,19 @@ export function keepOwnLists(pool: RelayPool, pubkey: string): void {
 
   const filters = ownListFilters(pubkey)
   const unanswered = new Set<string>()
-  const fetchFrom = async (relay: string) => {
-    if ((await pool.ask(relay, filters)) === 'partial') unanswered.add(relay)
+  const endWait = () => {
+    const {ready, source} = secretMutes.getState()
+    if (!ready && !source) secretMutes.setState({ready: true})
   }
-  chosenRelays(pubkey, 'feed').forEach(fetchFrom)
+  const fetchFrom = async (relay: string) => {
+    if ((await pool.ask(relay, filters)) === 'partial')
+      return void unanswered.add(relay)
+    endWait()
+    fetchedOnce.update(pubkey, () => true).catch(() => {})
+  }
+  // Just after an import, posts wait for the first answer, which may bring mutes.
+  const fetching = chosenRelays(pubkey, 'feed').map(fetchFrom)
+  void waitAtMost(pool.timing.page, fetching).then(endWait)
   pool.stateChanged.listen(({relay, state}) => {
     if (state === 'open' && unanswered.delete(relay)) void fetchFrom(relay)
   })

@@ -265,6 +265,7 @@ describe('mutes', () => {
       status: 'waiting',
     })
     const restarted = await startSession()
+    restarted.pool.timing.answer = 1000
     expect(muteRuleOf(restarted).hidesText('SPAM')).toBe(true)
     expect(relay.published).toEqual([])
     await eventually(() =>
@@ -304,6 +305,7 @@ describe('mutes', () => {
       list(10000, [], {content: seal([['word', 'spam']])}),
     ])
     const first = await start(relay)
+    expect(muteRuleOf(first).hidesText('spam')).toBe(true)
     await eventually(() => expect(mutesOf(first).words).toEqual(['spam']))
     relay.switches.silent = true
     const [spam, plain] = ['spam', 'ham'].map(content =>
