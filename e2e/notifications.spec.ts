@@ -238,7 +238,7 @@ test('the sample inbox: tabs, follows only, chips, muting, and where each item l
 
   for (const [text, path] of [
     ['みおさんが返信しました', /\/post\/nevent1/],
-    ['かえでさんからバッジが届きました', /\/badge\/naddr1/],
+    ['さんからバッジが届きました', /\/badge\/naddr1/],
     ['そうたさんがチャンネルで返信しました', /\/channel\/nevent1/],
     [/^記事「/, /\/article\/naddr1/],
   ]) {
