@@ -45,13 +45,6 @@ function Revealed({event, size = 16, full, lines = 20, renderQuote}: Props) {
           <Fragment key={i}>{renderQuote?.(block)}</Fragment>
         ),
       )}
-      {pictures.length > 0 && <PictureGrid pictures={pictures} />}
-      {!!renderQuote && !!link && pictures.length === 0 && (
-        <LinkCard url={link} />
-      )}
-      {closingQuotes.map((pointer, i) => (
-        <Fragment key={i}>{renderQuote?.(pointer)}</Fragment>
-      ))}
       {folded && (
         <Button
           testID="post-unfold"
@@ -62,6 +55,13 @@ function Revealed({event, size = 16, full, lines = 20, renderQuote}: Props) {
           style={styles.unfold}
         />
       )}
+      {pictures.length > 0 && <PictureGrid pictures={pictures} />}
+      {!!renderQuote && !!link && pictures.length === 0 && (
+        <LinkCard url={link} />
+      )}
+      {closingQuotes.map((pointer, i) => (
+        <Fragment key={i}>{renderQuote?.(pointer)}</Fragment>
+      ))}
     </View>
   )
 }

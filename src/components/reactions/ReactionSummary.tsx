@@ -52,7 +52,7 @@ function Everyone({
       people={people}
       onOpen={pubkey => close(() => openProfile(pubkey))}
       header={
-        <View style={styles.inset}>
+        <View style={[styles.inset, styles.sheetTop]}>
           <Text role="heading" bold size={18}>{t`リアクションした人`}</Text>
           <ReactionChips {...chips} />
         </View>
@@ -135,6 +135,7 @@ export function ReactionSummary({event, purpose = 'feed', compact}: Props) {
 const styles = StyleSheet.create({
   summary: {paddingVertical: space.sm},
   inset: {paddingHorizontal: space.lg},
+  sheetTop: {gap: space.sm},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

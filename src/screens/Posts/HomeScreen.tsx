@@ -5,6 +5,7 @@ import Users from 'lucide-react-native/icons/users'
 import {useState} from 'react'
 
 import {FloatingButton} from '#/components/FloatingButton'
+import {PendingPosts} from '#/components/post/PendingPosts'
 import {PostRow} from '#/components/post/PostRow'
 import {RelayListOffer} from '#/components/RelayListOffer'
 import {Screen} from '#/components/Screen'
@@ -18,8 +19,6 @@ import {useFollows} from '#/state/queries/follows'
 import {useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
-
-import {PendingPosts} from './PendingPosts'
 
 const renderPost = (event: NostrEvent) => <PostRow event={event} />
 

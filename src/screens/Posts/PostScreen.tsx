@@ -26,7 +26,7 @@ function Opened({pointer, reposted}: {pointer: EventPointer; reposted?: true}) {
         icon={VolumeX}
         message={t`この投稿は表示していません`}
         hint={t`ミュート中のユーザーやスレッド、NGワードに当てはまるか、表示できる期間の外です。`}
-        action={{label: t`ミュートの設定を開く`, onPress: () => go('Settings')}}
+        action={{label: t`ミュートの設定を開く`, onPress: () => go('Mutes')}}
       />
     )
   }

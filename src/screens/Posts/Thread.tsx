@@ -7,6 +7,7 @@ import {Boundary} from '#/components/Boundary'
 import {Button} from '#/components/Button'
 import {Callout} from '#/components/Callout'
 import {AbsentCard, useShown} from '#/components/post/EventCard'
+import {PendingPosts} from '#/components/post/PendingPosts'
 import {PostRow} from '#/components/post/PostRow'
 import {Spinner} from '#/components/States'
 import {Text} from '#/components/Text'
@@ -19,7 +20,6 @@ import {useThread} from '#/state/queries/thread'
 import {space} from '#/theme'
 
 import {FocusedPost} from './FocusedPost'
-import {PendingPosts} from './PendingPosts'
 import {useKeptInView} from './useKeptInView'
 
 const ANCESTORS_AT_ONCE = 15

@@ -2,11 +2,6 @@ import {t} from '@lingui/core/macro'
 import {useEffect} from 'react'
 import {View} from 'react-native'
 
-import {Button} from '#/components/Button'
-import {familyName} from '#/components/post/familyName'
-import {RichText} from '#/components/RichText'
-import {Text} from '#/components/Text'
-import {useAction} from '#/components/useAction'
 import {parseContent} from '#/nostr/content'
 import {newestFirst, type NostrEvent} from '#/nostr/event'
 import {isMessage, titleOf} from '#/nostr/family'
@@ -17,6 +12,12 @@ import {type Pending, pendingTable, resend} from '#/state/publish'
 import {useSeenOn} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 import {HAIRLINE, space, themed} from '#/theme'
+
+import {Button} from '../Button'
+import {RichText} from '../RichText'
+import {Text} from '../Text'
+import {useAction} from '../useAction'
+import {familyName} from './familyName'
 
 const MOST_SHOWN = 3
 /** Past a relay's time to answer: the app was closed before the try ended. */
@@ -83,15 +84,16 @@ function PendingRow({pending, stuck}: {pending: Pending; stuck: boolean}) {
   )
 }
 
-/** What no relay has accepted: posts from the start, anything else once it has failed. */
+/** What no relay has accepted: the events that `only` picks, or else posts and anything that has failed. */
 export function PendingPosts({only}: {only?(event: NostrEvent): boolean}) {
   const all = pendingTable.useAll(useSession().owner)
   const stuckIds = useClock(now =>
     all.flatMap(row => (isStuck(row, now) ? row.event.id : [])).join(),
   )
   const rows = all
-    .filter(({event}) => isPost(event) || stuckIds.includes(event.id))
-    .filter(({event}) => only?.(event) ?? true)
+    .filter(({event}) =>
+      only ? only(event) : isPost(event) || stuckIds.includes(event.id),
+    )
     .sort((a, b) => newestFirst(a.event, b.event))
   const others = rows.length - MOST_SHOWN
   const styles = useStyles()
