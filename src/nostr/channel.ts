@@ -52,7 +52,7 @@ export function channelOf(event: NostrEvent): string | undefined {
 }
 
 export const isMessageIn = (event: NostrEvent, channel: string): boolean =>
-  event.kind === Kind.ChannelMessage && channelOf(event) === channel
+  event.kind === Kind.ChannelMessage && channelOf(event) === channel && event.content.trim() !== ""
 
 /** A channel as its creator last described it. `responses` may hold anything that tags it. */
 export function readChannel(
@@ -146,3 +146,11 @@ export const channelMessageTemplate = (
   content,
   tags: [['e', channel, relay, 'root'], ...tags],
 })
+
+/** The message that a channel's or a live chat's message answers. */
+export const answeredBy = (message: NostrEvent): string | undefined =>
+  tagsNamed(message, 'e').find(
+    ([, id, , marker]) =>
+      isHex32(id) &&
+      (marker === 'reply' || (!marker && id !== channelOf(message))),
+  )?.[1]

@@ -1,3 +1,11 @@
 import type {Screens} from '#/lib/routes'
 
-export const channelScreens: Screens = {}
+import {ChannelScreen} from './ChannelScreen'
+import {ChannelsScreen} from './ChannelsScreen'
+import {CreateScreen} from './CreateScreen'
+
+export const channelScreens: Screens = {
+  Channels: {component: ChannelsScreen},
+  ChannelCreate: {component: CreateScreen, fullScreen: true},
+  Channel: {component: ChannelScreen, fullScreen: true},
+}

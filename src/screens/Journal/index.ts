@@ -1,3 +1,9 @@
 import type {Screens} from '#/lib/routes'
 
-export const journalScreens: Screens = {}
+import {JournalScreen} from './JournalScreen'
+import {MembersScreen} from './MembersScreen'
+
+export const journalScreens: Screens = {
+  Journal: {component: JournalScreen},
+  JournalMembers: {component: MembersScreen, fullScreen: true},
+}

@@ -1,3 +1,9 @@
 import type {Screens} from '#/lib/routes'
 
-export const liveScreens: Screens = {}
+import {LiveEventScreen} from './LiveEventScreen'
+import {LiveScreen} from './LiveScreen'
+
+export const liveScreens: Screens = {
+  Live: {component: LiveScreen},
+  LiveEvent: {component: LiveEventScreen, fullScreen: true},
+}

@@ -1,3 +1,9 @@
 import type {Screens} from '#/lib/routes'
 
-export const statusScreens: Screens = {}
+import {EditScreen} from './EditScreen'
+import {StatusScreen} from './StatusScreen'
+
+export const statusScreens: Screens = {
+  Status: {component: StatusScreen},
+  StatusEdit: {component: EditScreen, fullScreen: true},
+}

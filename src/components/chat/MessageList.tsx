@@ -1,0 +1,98 @@
+import {t} from '@lingui/core/macro'
+import {FlashList, type FlashListRef} from '@shopify/flash-list'
+import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import type {Ref} from 'react'
+import {ScrollView, StyleSheet, View} from 'react-native'
+
+import type {NostrEvent} from '#/nostr/event'
+import type {TimelineResult} from '#/state/queries/timeline'
+
+import {Boundary} from '../Boundary'
+import {Button} from '../Button'
+import {EmptyState, ErrorState, NoRelaysState, Skeleton} from '../States'
+import {MessageRow} from './MessageRow'
+
+type Props = {
+  timeline: TimelineResult
+  /** Oldest first. */
+  messages: readonly NostrEvent[]
+  ref: Ref<FlashListRef<NostrEvent>>
+}
+
+/** At the bottom, new messages push in; further up, what is being read stays put. */
+const FOLLOW_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+}
+
+function Earlier({timeline}: Pick<Props, 'timeline'>) {
+  const busy = timeline.phase !== 'idle'
+  if (!busy && !timeline.hasMore && !timeline.failed) return null
+  return (
+    <Button
+      look="ghost"
+      size="small"
+      busy={busy}
+      label={
+        timeline.failed
+          ? t`以前のメッセージを再読み込み`
+          : t`以前のメッセージを表示`
+      }
+      onPress={timeline.failed ? timeline.retry : timeline.loadOlder}
+    />
+  )
+}
+
+function NoMessages({timeline}: Pick<Props, 'timeline'>) {
+  if (!timeline.hasRelays) return <NoRelaysState />
+  if (timeline.phase !== 'idle') return <Skeleton rows={4} />
+  if (timeline.hasMore) return <Earlier timeline={timeline} />
+  if (!timeline.answered) return <ErrorState onRetry={timeline.retry} />
+  return (
+    <EmptyState
+      icon={MessagesSquare}
+      message={t`まだメッセージがありません`}
+      hint={t`最初のひとことを送ってみましょう。`}
+    />
+  )
+}
+
+export function MessageList({timeline, messages, ref}: Props) {
+  return (
+    <View style={styles.fill}>
+      {messages.length === 0 ? (
+        <ScrollView keyboardDismissMode="on-drag">
+          <NoMessages timeline={timeline} />
+        </ScrollView>
+      ) : (
+        <FlashList
+          ref={ref}
+          data={messages}
+          keyExtractor={event => event.id}
+          renderItem={({item}) => (
+            <Boundary resetKey={item}>
+              <MessageRow event={item} />
+            </Boundary>
+          )}
+          ListHeaderComponent={
+            <View style={styles.top}>
+              <Earlier timeline={timeline} />
+            </View>
+          }
+          maintainVisibleContentPosition={FOLLOW_THE_END}
+          onStartReached={timeline.loadOlder}
+          onStartReachedThreshold={0.5}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  // One height with or without its button, so that the messages do not shift.
+  top: {minHeight: 52, alignItems: 'center', justifyContent: 'center'},
+})

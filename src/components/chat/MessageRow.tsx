@@ -1,0 +1,85 @@
+import {t} from '@lingui/core/macro'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import {memo} from 'react'
+import {View} from 'react-native'
+
+import {answeredBy} from '#/nostr/channel'
+import type {NostrEvent} from '#/nostr/event'
+import {isMessage} from '#/nostr/family'
+import {findDeletions} from '#/nostr/lookups'
+import {openProfile} from '#/state/navigation'
+import {purposeOf} from '#/state/purpose'
+import {useEvent, useLookup} from '#/state/queries/events'
+import {useProfile} from '#/state/queries/profile'
+import {useSession} from '#/state/session'
+import {useVisibility} from '#/state/visibility'
+import {space, themed, TOUCH} from '#/theme'
+
+import {Age} from '../Age'
+import {Avatar} from '../Avatar'
+import {IconButton} from '../Button'
+import {PersonName} from '../PersonName'
+import {PostBody} from '../post/PostBody'
+import {showPostMenu} from '../post/postMenu'
+import {Text} from '../Text'
+import {Touchable} from '../Touchable'
+import {Excerpt} from './Excerpt'
+
+export const MessageRow = memo(function MessageRow({
+  event,
+}: {
+  event: NostrEvent
+}) {
+  const styles = useStyles()
+  const session = useSession()
+  const isVisible = useVisibility()
+  const purpose = purposeOf(event)
+  const {label: name} = useProfile(event.pubkey)
+  const {event: parent} = useEvent(answeredBy(event), purpose)
+  useLookup(findDeletions, event.id, purpose)
+  return (
+    <View testID="chat-message" style={styles.row}>
+      <Touchable
+        aria-label={t`${name}さんのプロフィールを開く`}
+        feedback="fade"
+        onPress={() => openProfile(event.pubkey)}
+        style={styles.avatar}>
+        <Avatar pubkey={event.pubkey} size={35} />
+      </Touchable>
+      <View style={styles.main}>
+        <View style={styles.byline}>
+          <Text bold numberOfLines={1} style={styles.name}>
+            <PersonName pubkey={event.pubkey} size={14} />
+          </Text>
+          <Age time={event.created_at} />
+        </View>
+        {parent && isMessage(parent) && isVisible(parent) && (
+          <View style={styles.parent}>
+            <Excerpt event={parent} />
+          </View>
+        )}
+        <PostBody event={event} />
+      </View>
+      <IconButton
+        icon={Ellipsis}
+        size={18}
+        color="faint"
+        label={t`${name}さんのメッセージのメニュー`}
+        onPress={() => showPostMenu(session, event, purpose)}
+      />
+    </View>
+  )
+})
+
+const useStyles = themed(colors => ({
+  row: {flexDirection: 'row', paddingVertical: 6, paddingLeft: space.lg},
+  avatar: {width: TOUCH, height: TOUCH, paddingTop: space.xxs},
+  main: {flex: 1, gap: space.xxs},
+  byline: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
+  name: {flexShrink: 1},
+  parent: {
+    paddingLeft: space.sm,
+    borderLeftWidth: 2,
+    borderColor: colors.divider,
+  },
+}))
