@@ -52,7 +52,9 @@ export function channelOf(event: NostrEvent): string | undefined {
 }
 
 export const isMessageIn = (event: NostrEvent, channel: string): boolean =>
-  event.kind === Kind.ChannelMessage && channelOf(event) === channel && event.content.trim() !== ""
+  event.kind === Kind.ChannelMessage &&
+  channelOf(event) === channel &&
+  event.content.trim() !== ''
 
 /** A channel as its creator last described it. `responses` may hold anything that tags it. */
 export function readChannel(

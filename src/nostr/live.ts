@@ -77,7 +77,10 @@ export function readLiveEvent(
   }
 }
 
-export function liveStateOf({event, starts}: LiveEvent, now: number): LiveState {
+export function liveStateOf(
+  {event, starts}: LiveEvent,
+  now: number,
+): LiveState {
   const stated = tagValue(event, 'status')?.toLowerCase()
   const state =
     LIVE_STATES.find(name => name === stated) ??
@@ -113,7 +116,9 @@ export const liveChatFilter = (address: string): Filter => ({
 })
 
 export const isLiveMessageIn = (event: NostrEvent, address: string): boolean =>
-  event.kind === Kind.LiveMessage && tagValues(event, 'a').includes(address) && event.content.trim() !== ''
+  event.kind === Kind.LiveMessage &&
+  tagValues(event, 'a').includes(address) &&
+  event.content.trim() !== ''
 
 export const liveMessageTemplate = (
   address: string,

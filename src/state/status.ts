@@ -1,6 +1,5 @@
 import {nowSeconds} from '#/lib/time'
-import type {CustomEmoji} from '#/nostr/customEmoji'
-import {customEmojiTagsFor} from '#/nostr/customEmoji'
+import {type CustomEmoji, customEmojiTagsFor} from '#/nostr/customEmoji'
 import {stampAfter} from '#/nostr/event'
 import {statusAddress, type StatusInput, statusTemplate} from '#/nostr/status'
 

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import type {FlashListRef} from '@shopify/flash-list'
 import {type ReactNode, useRef} from 'react'
-import {ScrollView, View} from 'react-native'
+import {View} from 'react-native'
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
@@ -19,9 +19,9 @@ import {promptSignIn} from '#/state/signIn'
 import {HAIRLINE, space, themed} from '#/theme'
 
 import {Button} from '../Button'
-import {PendingPosts} from '../post/PendingPosts'
 import {MessageList} from './MessageList'
 import {SendBox} from './SendBox'
+import {Unsent} from './Unsent'
 
 type Props = {
   /** The channel's or the broadcast's own event. */
@@ -71,9 +71,7 @@ export function Chat({room, filter, holds, address, children}: Props) {
       style={styles.fill}>
       <View style={styles.above}>{children}</View>
       <MessageList ref={list} timeline={timeline} messages={messages} />
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.unsent}>
-        <PendingPosts only={holds} />
-      </ScrollView>
+      <Unsent holds={holds} />
       <View style={[styles.bar, {paddingBottom: bottom + space.sm}]}>
         {session.pubkey ? (
           <SendBox onSend={send} />
@@ -92,7 +90,6 @@ export function Chat({room, filter, holds, address, children}: Props) {
 const useStyles = themed(colors => ({
   fill: {flex: 1},
   above: {flexShrink: 1, overflow: 'hidden'},
-  unsent: {flexGrow: 0, maxHeight: '40%'},
   bar: {
     paddingTop: space.sm,
     paddingHorizontal: space.md,

@@ -52,7 +52,11 @@ export function RoomAbout({heading, about, children}: Props) {
 }
 
 const useStyles = themed(colors => ({
-  frame: {flexShrink: 1, borderBottomWidth: HAIRLINE, borderColor: colors.divider},
+  frame: {
+    flexShrink: 1,
+    borderBottomWidth: HAIRLINE,
+    borderColor: colors.divider,
+  },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ import {useFavouriteChannels} from '#/state/channels'
 import {go, openEvent} from '#/state/navigation'
 import {useChannel, useLatestMessage} from '#/state/queries/channels'
 import {useEvent} from '#/state/queries/events'
-import {useVisibility} from '#/state/visibility'
+import {useMuteRule, useVisibility} from '#/state/visibility'
 import {HAIRLINE, radius, space, themed} from '#/theme'
 
 import {FavouriteButton} from './FavouriteButton'
@@ -20,6 +20,7 @@ import {FavouriteButton} from './FavouriteButton'
 export function ChannelRow({id}: {id: string}) {
   const styles = useStyles()
   const isVisible = useVisibility()
+  const {hidesText} = useMuteRule()
   const {event, status} = useEvent(id, 'channel')
   const channel = useChannel(event)
   const latest = useLatestMessage(id)
@@ -27,6 +28,8 @@ export function ChannelRow({id}: {id: string}) {
   // A favourite stays listed even when it cannot be found, or it could never be unpinned.
   const pinned = useFavouriteChannels().includes(id)
   if (event && !isVisible(event)) return null
+  // The name may have changed since the event that created it.
+  if (channel && hidesText(`${channel.name}\n${channel.about}`)) return null
   if (!channel && !loading && !pinned) return null
   const name =
     channel?.name ?? (loading ? t`読み込み中…` : t`見つからないチャンネル`)

@@ -26,6 +26,7 @@ import {useClock} from '#/state/clock'
 import {openProfile} from '#/state/navigation'
 import {useReadRelays} from '#/state/relays'
 import {useSession} from '#/state/session'
+import {useMuteRule} from '#/state/visibility'
 import {space, TOUCH} from '#/theme'
 
 import {LiveHeading} from './LiveHeading'
@@ -55,6 +56,7 @@ function Broadcast({live}: {live: LiveEvent}) {
   const {address} = live
   const {owner, pool} = useSession()
   const relays = useReadRelays(owner, 'live')
+  const {hidesUser} = useMuteRule()
   const state = useClock(now => liveStateOf(live, now))
   // Its start, its end and its participants all come as new versions of the event.
   useEffect(
@@ -80,7 +82,7 @@ function Broadcast({live}: {live: LiveEvent}) {
         <FlatList
           horizontal
           aria-label={t`参加者`}
-          data={live.participants}
+          data={live.participants.filter(({pubkey}) => !hidesUser(pubkey))}
           keyExtractor={({pubkey}) => pubkey}
           renderItem={({item}) => <ParticipantChip {...item} />}
           showsHorizontalScrollIndicator={false}

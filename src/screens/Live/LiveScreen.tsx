@@ -10,7 +10,6 @@ import {Tabs} from '#/components/Tabs'
 import {Text} from '#/components/Text'
 import {TimelineList} from '#/components/TimelineList'
 import {Touchable} from '#/components/Touchable'
-import {findDeletions} from '#/nostr/lookups'
 import {
   listLiveEvents,
   LIVE_STATES,
@@ -19,11 +18,13 @@ import {
   type LiveState,
   STALE_AFTER,
 } from '#/nostr/live'
+import {findDeletions} from '#/nostr/lookups'
 import {contentWarningOf} from '#/nostr/note'
 import {useClock} from '#/state/clock'
 import {openEvent} from '#/state/navigation'
 import {useLookup} from '#/state/queries/events'
 import {useTimeline} from '#/state/queries/timeline'
+import {useMuteRule} from '#/state/visibility'
 import {HAIRLINE, radius, space, themed} from '#/theme'
 
 import {LiveHeading} from './LiveHeading'
@@ -38,7 +39,9 @@ function LiveRow({live, state}: {live: LiveEvent; state: LiveState}) {
       onPress={() => openEvent(live.event)}
       style={styles.row}>
       <Thumbnail
-        url={contentWarningOf(live.event) === undefined ? live.image : undefined}
+        url={
+          contentWarningOf(live.event) === undefined ? live.image : undefined
+        }
         size={80}
         radius={radius.md}
         fallback={Radio}
@@ -74,6 +77,10 @@ export function LiveScreen() {
     pageSize: 100,
     cacheAs: 'live',
   })
+  const {hidesUser} = useMuteRule()
+  const broadcasts = listLiveEvents(timeline.events, state, now).filter(
+    live => !hidesUser(live.host),
+  )
   const oldest = timeline.events.at(-1)?.created_at ?? now
   const pastAllOnAir = state === 'live' && now - oldest > STALE_AFTER
   return (
@@ -86,7 +93,7 @@ export function LiveScreen() {
       <TimelineList
         key={state}
         timeline={pastAllOnAir ? {...timeline, hasMore: false} : timeline}
-        items={listLiveEvents(timeline.events, state, now)}
+        items={broadcasts}
         keyOf={live => live.address}
         renderItem={live => <LiveRow live={live} state={state} />}
         empty={{

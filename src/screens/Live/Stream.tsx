@@ -34,6 +34,7 @@ function Video({url, onFail}: {url: string; onFail(): void}) {
   }, [player])
   return (
     <VideoView
+      testID="video"
       player={player}
       nativeControls
       playsInline

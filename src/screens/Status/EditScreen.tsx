@@ -41,7 +41,7 @@ function Form({event}: {event: NostrEvent | undefined}) {
     defaultValues: {
       content: opened?.content ?? '',
       link: opened?.link ?? '',
-      expiry: kept ? 'kept' : 'never',
+      expiry: kept ? ('kept' as const) : ('never' as const),
     },
     resolver: zodResolver(statusSchema()),
   })
@@ -97,7 +97,11 @@ function Form({event}: {event: NostrEvent | undefined}) {
           ))}
         </View>
         {opened && (
-          <Button look="plain" label={t`ステータスを消去`} onPress={clear.run} />
+          <Button
+            look="plain"
+            label={t`ステータスを消去`}
+            onPress={clear.run}
+          />
         )}
       </ScrollBody>
     </FormScreen>
