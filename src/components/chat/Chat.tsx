@@ -70,7 +70,7 @@ export function Chat({room, filter, holds, address, children}: Props) {
       keyboardVerticalOffset={-bottom}
       style={styles.fill}>
       <View style={styles.above}>{children}</View>
-      <MessageList ref={list} timeline={timeline} messages={messages} />
+      <MessageList list={list} timeline={timeline} messages={messages} />
       <Unsent holds={holds} />
       <View style={[styles.bar, {paddingBottom: bottom + space.sm}]}>
         {session.pubkey ? (

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import {FlashList, type FlashListRef} from '@shopify/flash-list'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
-import type {Ref} from 'react'
+import {type RefObject, useRef} from 'react'
 import {ScrollView, StyleSheet, View} from 'react-native'
 
 import type {NostrEvent} from '#/nostr/event'
@@ -16,7 +16,7 @@ type Props = {
   timeline: TimelineResult
   /** Oldest first. */
   messages: readonly NostrEvent[]
-  ref: Ref<FlashListRef<NostrEvent>>
+  list: RefObject<FlashListRef<NostrEvent> | null>
 }
 
 /** At the bottom, new messages push in; further up, what is being read stays put. */
@@ -25,6 +25,8 @@ const FOLLOW_THE_END = {
   autoscrollToBottomThreshold: 0.2,
   animateAutoScrollToBottom: false,
 }
+
+const NEAR_END = 80
 
 function Earlier({timeline}: Pick<Props, 'timeline'>) {
   const busy = timeline.phase !== 'idle'
@@ -58,16 +60,28 @@ function NoMessages({timeline}: Pick<Props, 'timeline'>) {
   )
 }
 
-export function MessageList({timeline, messages, ref}: Props) {
+export function MessageList({timeline, messages, list}: Props) {
+  const atEnd = useRef(true)
+  // The keyboard or a growing send box must not cover the newest message.
+  function keepEndInView() {
+    if (atEnd.current) list.current?.scrollToEnd({animated: false})
+  }
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={keepEndInView}>
       {messages.length === 0 ? (
         <ScrollView keyboardDismissMode="on-drag">
           <NoMessages timeline={timeline} />
         </ScrollView>
       ) : (
         <FlashList
-          ref={ref}
+          ref={list}
+          onScroll={({
+            nativeEvent: {contentOffset, contentSize, layoutMeasurement},
+          }) => {
+            atEnd.current =
+              contentSize.height - contentOffset.y - layoutMeasurement.height <
+              NEAR_END
+          }}
           data={messages}
           keyExtractor={event => event.id}
           renderItem={({item}) => (
