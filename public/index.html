@@ -21,6 +21,16 @@
       #root {
         display: flex;
       }
+      /* The navigators hide a covered screen with display: none, where a list measures every
+         row as 0 high, draws them all and loses its place. This keeps it laid out. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+      /* A tab that is not open only lies behind the open one, where the keyboard could reach it. */
+      #root [style*='z-index: -1']:has(> [aria-hidden='true']) {
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

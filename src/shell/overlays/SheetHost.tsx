@@ -91,7 +91,7 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
         />
       </Animated.View>
       <Animated.View
-        aria-modal
+        accessibilityViewIsModal
         onAccessibilityEscape={() => close()}
         style={[
           styles.panel,
