@@ -18,8 +18,8 @@ test('a post survives a kill in mid-publish, and goes out once', async ({
   for (const relay of site.relays) relay.switches.intercept = undefined
   await expect(page).toHaveURL(`${site.origin}/`)
   await page.reload()
-  await shownText(page, /未送信/).click()
-  await button(page, '再試行').click()
+  await expect(shownText(page, '未送信の投稿')).toBeVisible()
+  await button(page, '投稿を再送信').click()
   await expect.poll(() => site.relays[0].events.length).toBe(1)
   expect(
     new Set(site.relays.flatMap(relay => relay.published.map(({id}) => id)))

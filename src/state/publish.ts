@@ -1,5 +1,6 @@
 import {t} from '@lingui/core/macro'
 import {z} from 'zod'
+import {create} from 'zustand'
 
 import {unique} from '#/lib/collections'
 import {UserError} from '#/lib/errors'
@@ -31,6 +32,15 @@ export type Pending = z.infer<typeof pendingSchema>
 
 /** Rows are keyed by event id. */
 export const pendingTable = defineTable('pending', pendingSchema)
+
+/** The ids of the pending events that are on their way now. The others wait for the user. */
+export const useSending = create<readonly string[]>(() => [])
+
+const markSending = (id: string, on: boolean) =>
+  useSending.setState(
+    ids => [...ids.filter(other => other !== id), ...(on ? [id] : [])],
+    true,
+  )
 
 export type Destination = {purpose?: Purpose; alsoTo?: readonly string[]}
 
@@ -77,7 +87,13 @@ export async function publish(
   const relays = writeRelays(session, destination)
   const event = await signForSending(session, template)
   const pending = {event, purpose, alsoTo: [...alsoTo]}
-  await pendingTable.put(event.pubkey, event.id, pending)
+  markSending(event.id, true)
+  await pendingTable
+    .put(event.pubkey, event.id, pending)
+    .catch((error: unknown) => {
+      markSending(event.id, false)
+      throw error
+    })
   return {event, delivered: deliver(session, pending, relays)}
 }
 
@@ -124,7 +140,10 @@ async function deliver(
       settled ? undefined : row && {...row, failure},
     )
     .catch(() => {})
+  markSending(event.id, false)
   if (receipt.accepted) return true
+  // The next account has no business with this one's retry button.
+  if (session.ended.aborted) return false
   if (settled) {
     void session.pool.query(relays, findEvents([referenceOf(event)]))
     showToast({

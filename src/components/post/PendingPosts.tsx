@@ -6,9 +6,8 @@ import {parseContent} from '#/nostr/content'
 import {newestFirst, type NostrEvent} from '#/nostr/event'
 import {isMessage, titleOf} from '#/nostr/family'
 import {isPost} from '#/nostr/thread'
-import {useClock} from '#/state/clock'
 import {attempt, confirm} from '#/state/overlays'
-import {type Pending, pendingTable, resend} from '#/state/publish'
+import {type Pending, pendingTable, resend, useSending} from '#/state/publish'
 import {useSeenOn} from '#/state/queries/events'
 import {useSession} from '#/state/session'
 import {HAIRLINE, space, themed} from '#/theme'
@@ -20,11 +19,6 @@ import {useAction} from '../useAction'
 import {familyName} from './familyName'
 
 const MOST_SHOWN = 3
-/** Past a relay's time to answer: the app was closed before the try ended. */
-const ABANDONED_AFTER = 15
-
-const isStuck = ({event, failure}: Pending, now: number) =>
-  failure !== undefined || now - event.created_at > ABANDONED_AFTER
 
 function PendingRow({pending, stuck}: {pending: Pending; stuck: boolean}) {
   const styles = useStyles()
@@ -87,12 +81,10 @@ function PendingRow({pending, stuck}: {pending: Pending; stuck: boolean}) {
 /** What no relay has accepted: the events that `only` picks, or else posts and anything that has failed. */
 export function PendingPosts({only}: {only?(event: NostrEvent): boolean}) {
   const all = pendingTable.useAll(useSession().owner)
-  const stuckIds = useClock(now =>
-    all.flatMap(row => (isStuck(row, now) ? row.event.id : [])).join(),
-  )
+  const sending = useSending()
   const rows = all
     .filter(({event}) =>
-      only ? only(event) : isPost(event) || stuckIds.includes(event.id),
+      only ? only(event) : isPost(event) || !sending.includes(event.id),
     )
     .sort((a, b) => newestFirst(a.event, b.event))
   const others = rows.length - MOST_SHOWN
@@ -103,7 +95,7 @@ export function PendingPosts({only}: {only?(event: NostrEvent): boolean}) {
         <PendingRow
           key={row.event.id}
           pending={row}
-          stuck={stuckIds.includes(row.event.id)}
+          stuck={!sending.includes(row.event.id)}
         />
       ))}
       {others > 0 && (
