@@ -1,6 +1,6 @@
 import {cast} from '#sandbox/sample/cast'
 
-import {button, expect, shown, shownText, test} from './support/fixtures'
+import {button, expect, shownText, test} from './support/fixtures'
 import {row} from './support/posts'
 
 const {hinata, mio} = cast

@@ -4,6 +4,7 @@ import {useEffect, useState} from 'react'
 
 import {isDefined, unique} from '#/lib/collections'
 import {UserError} from '#/lib/errors'
+import {coalesce} from '#/lib/signal'
 import {characterCount} from '#/lib/text'
 import {newestFirst, type NostrEvent, referenceOf} from '#/nostr/event'
 import {
@@ -12,7 +13,6 @@ import {
   searchFilter,
   searchWords,
 } from '#/nostr/search'
-import {coalesce} from '#/lib/signal'
 
 import {describeError} from '../errors'
 import {useReadRelays} from '../relays'
