@@ -1,6 +1,7 @@
 import {t} from '@lingui/core/macro'
 
-import {isUnsent, useJournal} from '#/state/lists/journal'
+import {isUnsent} from '#/state/lists/journal'
+import {useJournal} from '#/state/lists/journalStore'
 import {discardUnsent, resendList} from '#/state/lists/sync'
 import {listName} from '#/state/lists/wording'
 import {attempt, confirm} from '#/state/overlays'

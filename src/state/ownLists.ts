@@ -14,7 +14,8 @@ import {
 import type {EventStore} from '#/relay/eventStore'
 import {type RelayPool, waitAtMost} from '#/relay/pool'
 
-import {journals, withArrival} from './lists/journal'
+import {withArrival} from './lists/journal'
+import {changeJournal} from './lists/journalStore'
 import {openMutes, secretMutesOf} from './lists/secretMutes'
 import {chosenRelays} from './relays'
 import {defineRecord, defineTable} from './storage/records'
@@ -48,14 +49,15 @@ async function saveVersion(event: NostrEvent): Promise<void> {
   const {pubkey} = event
   const kind = String(listKindOf(event))
   let older: NostrEvent | undefined
-  await Promise.all([
-    journals.update(pubkey, kind, row => row && withArrival(row, event)),
-    newestTable.update(pubkey, kind, stored => {
-      if (stored?.id === event.id) return stored
-      older = isNewer(event, stored) ? stored : event
-      return older === event ? stored : event
-    }),
-  ])
+  // The journal first: a version that is already on disk never arrives again.
+  await changeJournal(pubkey, listKindOf(event), row =>
+    row.edits.length + row.signed.length > 0 ? withArrival(row, event) : row,
+  )
+  await newestTable.update(pubkey, kind, stored => {
+    if (stored?.id === event.id) return stored
+    older = isNewer(event, stored) ? stored : event
+    return older === event ? stored : event
+  })
   const version = older
   if (!version) return
   await earlierTable.update(pubkey, kind, (versions = []) =>

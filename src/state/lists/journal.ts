@@ -8,12 +8,11 @@ import {
   listEditSchema,
 } from '#/nostr/listEdit'
 
-import {defineTable} from '../storage/records'
 import {eventSchema} from '../storage/schemas'
 
 const stampSchema = z.object({id: z.string(), created_at: z.number()})
 
-const schema = z.object({
+export const journalSchema = z.object({
   /** `sentAt` is the date of the first accepted version that held the edit. */
   edits: z.array(
     z.object({edit: listEditSchema, sentAt: z.number().optional()}),
@@ -31,26 +30,9 @@ const schema = z.object({
 })
 
 /** The edits made on this device to one list. Sent ones stay, in case their base proves stale. */
-export type Journal = z.infer<typeof schema>
+export type Journal = z.infer<typeof journalSchema>
 
-/** Rows are keyed by kind. */
-export const journals = defineTable('listEdits', schema)
-
-const EMPTY: Journal = {edits: [], signed: []}
 const MOST_SIGNED = 20
-
-export const journalOf = (owner: string, kind: number): Journal =>
-  journals.get(owner, String(kind)) ?? EMPTY
-
-export const useJournal = (owner: string, kind: number): Journal =>
-  journals.useOne(owner, String(kind)) ?? EMPTY
-
-export const changeJournal = (
-  owner: string,
-  kind: number,
-  change: (journal: Journal) => Journal,
-): Promise<void> =>
-  journals.update(owner, String(kind), (journal = EMPTY) => change(journal))
 
 export const editsOf = (journal: Journal): ListEdit[] =>
   journal.edits.map(({edit}) => edit)

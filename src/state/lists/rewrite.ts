@@ -19,17 +19,16 @@ import {isSuperseded} from '../refusals'
 import {chosenRelays} from '../relays'
 import {type Session, signerOf} from '../session'
 import {
-  changeJournal,
   editsOf,
   isSignedHere,
   isUnsent,
   type Journal,
-  journalOf,
   withArrival,
   withoutUnsent,
   withSent,
   withSigned,
 } from './journal'
+import {changeJournal, journalOf} from './journalStore'
 import {decryptMutes} from './secretMutes'
 import {ownList} from './view'
 import {describeListRefusal, isOversize, listName} from './wording'
@@ -163,9 +162,8 @@ export async function rewrite(session: Session, kind: number): Promise<Result> {
 
   const findNewest = () => newestList(pool.store, owner, kind)
   if (!findNewest()) {
-    const addsNothing = editsOf(journalOf(owner, kind)).every(
-      edit => 'on' in edit && !edit.on,
-    )
+    const journal = await changeJournal(owner, kind, row => row)
+    const addsNothing = editsOf(journal).every(edit => 'on' in edit && !edit.on)
     if (addsNothing) {
       await changeJournal(owner, kind, withoutUnsent)
       return {status: 'sent'}
@@ -175,9 +173,11 @@ export async function rewrite(session: Session, kind: number): Promise<Result> {
 
   for (;;) {
     const newest = findNewest()
-    if (newest)
-      await changeJournal(owner, kind, row => withArrival(row, newest))
-    const built = journalOf(owner, kind)
+    const built = await changeJournal(owner, kind, row =>
+      newest ? withArrival(row, newest) : row,
+    )
+    // An erased account's journal reads as empty, which must not be published.
+    if (!newest && built.edits.length === 0) return {status: 'sent'}
     const event = await build(session, kind, newest, built)
     let outdated = false
     await changeJournal(owner, kind, row => {

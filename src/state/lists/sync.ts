@@ -2,20 +2,22 @@ import {t} from '@lingui/core/macro'
 
 import {getOrCreate} from '#/lib/collections'
 import {createSerialRunner} from '#/lib/serial'
-import {OWN_LIST_KINDS} from '#/nostr/kinds'
+import {Kind, OWN_LIST_KINDS} from '#/nostr/kinds'
 import {isOwnList, listKindOf} from '#/nostr/ownLists'
 
 import {describeError} from '../errors'
 import {useOnline} from '../online'
 import {attempt, showToast} from '../overlays'
 import {type Session, useSessionStore} from '../session'
+import {useRows} from '../storage/rows'
+import {isUnsent, withArrival, withoutUnsent} from './journal'
 import {
   changeJournal,
-  isUnsent,
+  forgetOpenedJournals,
   journalOf,
-  withArrival,
-  withoutUnsent,
-} from './journal'
+  openMuteJournal,
+  UNOPENED,
+} from './journalStore'
 import {type Result, rewrite} from './rewrite'
 import {listName} from './wording'
 
@@ -131,12 +133,17 @@ export async function resendList(
   await sendList(session, kind)
 }
 
-export const discardUnsent = ({owner}: Session, kind: number): Promise<void> =>
-  changeJournal(owner, kind, withoutUnsent)
+export async function discardUnsent(
+  {owner}: Session,
+  kind: number,
+): Promise<void> {
+  await changeJournal(owner, kind, withoutUnsent)
+}
 
 function syncLists(session: Session): void {
-  const {pool, pubkey, ended} = session
-  if (!pubkey) return
+  const {pool, pubkey, signer, ended} = session
+  forgetOpenedJournals()
+  if (!pubkey || !signer) return
   const resume = (connected?: string) => {
     for (const kind of OWN_LIST_KINDS) syncOf(session, kind).resume(connected)
   }
@@ -152,13 +159,22 @@ function syncLists(session: Session): void {
     const kind = listKindOf(event)
     const journal = journalOf(pubkey, kind)
     const after = withArrival(journal, event)
-    if (after === journal || !isUnsent(after)) return
+    if (journal !== UNOPENED && (after === journal || !isUnsent(after))) return
     changeJournal(pubkey, kind, row => withArrival(row, event)).then(
       () => syncOf(session, kind).run(),
       () => {},
     )
   })
-  resume()
+  // Another browser tab may write mute edits at any time.
+  const open = async () => {
+    if (journalOf(pubkey, Kind.Mutes) === UNOPENED)
+      await openMuteJournal(signer)
+  }
+  ended.addEventListener(
+    'abort',
+    useRows.subscribe(() => void open()),
+  )
+  void open().then(() => ended.aborted || resume())
 }
 
 let watching = false

@@ -10,7 +10,8 @@ import {listAddresses} from '#/nostr/ownLists'
 import {newestList} from '../ownLists'
 import {useStored} from '../queries/events'
 import {type Session, useSession} from '../session'
-import {editsOf, type Journal, journalOf, useJournal} from './journal'
+import {editsOf, type Journal} from './journal'
+import {journalOf, UNOPENED, useJournal} from './journalStore'
 import {type SecretMutes, secretMutesOf} from './secretMutes'
 
 const listFrom = (newest: NostrEvent | undefined, journal: Journal): List =>
@@ -54,7 +55,8 @@ let last: {secret: SecretMutes; journal: Journal; state: MuteState} | undefined
 /** Every row asks, so the answer is worked out once for each change. */
 function muteStateFrom(secret: SecretMutes, journal: Journal): MuteState {
   if (last?.secret === secret && last.journal === journal) return last.state
-  const {ready, unreadable, tags, source} = secret
+  const {unreadable, tags, source} = secret
+  const ready = secret.ready && journal !== UNOPENED
   const halves = {open: source?.tags ?? [], secret: tags}
   const mutes = readMutes(editMutes(halves, editsOf(journal)))
   last = {secret, journal, state: {...mutes, ready, unreadable}}

@@ -11,6 +11,7 @@ import {relayRecord} from '#/state/relays'
 import {useSessionStore} from '#/state/session'
 import {muteRuleOf} from '#/state/visibility'
 import {person} from '#sandbox/person'
+import {diskImage, restoreDisk} from '#test/faultyDisk'
 import {eventually, startRelay, startSession} from '#test/world'
 
 import {
@@ -21,7 +22,8 @@ import {
   setMuted,
   setOwnEmoji,
 } from '..'
-import {isUnsent, journalOf} from '../journal'
+import {isUnsent} from '../journal'
+import {journalOf} from '../journalStore'
 import {applyRelays} from '../relayChoice'
 import {mutesOf, ownList} from '../view'
 
@@ -322,6 +324,58 @@ describe('mutes', () => {
       expect(muteRuleOf(session).hidesEvent(plain)).toBe(false)
     })
     expect(verdicts).not.toContain(false)
+  })
+
+  test('are on disk only encrypted, held or sent, and are in effect from the start', async () => {
+    const relay = await startRelay({}, [list(10000, [])])
+    const session = await start(relay)
+    const mutes = [
+      word('ないしょ'),
+      {type: 'user', value: key(0xabcdef)},
+      {type: 'thread', value: key(0xfedcba)},
+    ]
+    const onDisk = () =>
+      mutes.filter(({value}) => JSON.stringify(diskImage()).includes(value))
+    useOnline.setState(false, true)
+    await Promise.all(mutes.map(mute => sent(setMuted(session, mute, true))))
+    expect(onDisk()).toEqual([])
+
+    const restarted = await startSession()
+    expect(muteRuleOf(restarted).hidesText('ないしょ')).toBe(true)
+    await eventually(() =>
+      expect(mutesOf(restarted)).toMatchObject({
+        ready: true,
+        words: ['ないしょ'],
+        users: [key(0xabcdef)],
+        threads: [key(0xfedcba)],
+      }),
+    )
+    useOnline.setState(true, true)
+    await eventually(() => {
+      expect(unseal(held(relay, 10000))).toHaveLength(3)
+      expect(isUnsent(journalOf(me.pubkey, 10000))).toBe(false)
+    })
+    expect(onDisk()).toEqual([])
+  })
+
+  test('held ones outlast a missing key, and a write by another tab', async () => {
+    const session = await start(await startRelay())
+    useOnline.setState(false, true)
+    await sent(setMuted(session, word('one'), true))
+    const first = diskImage()
+    await sent(setMuted(session, word('two'), true))
+    restoreDisk(first)
+    await sent(setMuted(session, word('three'), true))
+    expect(mutesOf(session).words).toEqual(['one', 'three'])
+
+    const {rows, keychain} = diskImage()
+    const {[`kotozute.secret.${me.pubkey}`]: _, ...keyless} = keychain
+    restoreDisk({rows, keychain: keyless})
+    const locked = await startSession()
+    await expect(setMuted(locked, word('four'), true)).rejects.toThrow()
+    restoreDisk({rows: diskImage().rows, keychain})
+    await sent(setMuted(locked, word('five'), true))
+    expect(mutesOf(locked).words).toEqual(['one', 'three', 'five'])
   })
 
   test('a reader keeps them on the device, and an empty word is refused', async () => {
