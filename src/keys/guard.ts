@@ -6,16 +6,17 @@ import {readIndex} from './keyIndex'
 import {compact} from './keyText'
 import {newKeyFingerprint} from './newKey'
 
-// Forty of its characters leave little enough of a key to guess the rest.
-const BROKEN_UP_NSEC = /nsec1[02-9ac-hj-np-z]{40}/g
-const MISTYPED_NSEC = /nsec1[0-9a-z]{40}/g
+// A search is sent as it is typed. With the pubkey known, the rest of a key can be worked out from about half of it.
+const BROKEN_UP_NSEC = /n(crypt)?sec1[02-9ac-hj-np-z]{20}/g
+const MISTYPED_NSEC = /n(crypt)?sec1[0-9a-z]{40}/g
 /** A profile's fields arrive as JSON, and a link's as a URL. */
 const ESCAPED_SPACE = /\\[nrt]|%(20|0[ad])/gi
 
 /** As `nsec1xxxx…`, which guides to Nostr are full of. */
-const isPlaceholder = (nsec: string) => new Set(nsec.slice(5)).size < 3
+const isPlaceholder = (nsec: string) =>
+  new Set(nsec.slice(nsec.indexOf('1') + 1)).size < 3
 
-/** Whether the text holds any nsec, or the hex of a key on this device, and so must not leave it. */
+/** Whether the text holds any nsec or ncryptsec, or the hex of a key on this device, and so must not leave it. */
 export async function holdsSecret(text: string): Promise<boolean> {
   const joined = compact(text.replace(ESCAPED_SPACE, ''))
   const nsecs = [

@@ -138,18 +138,22 @@ export const finishChanges = (
     await changeIndex(() => ({adding: [], removing: []}))
   })
 
-/** Lists those of these accounts that the index lacks: a backup restores their data but not the keychain. */
+/**
+ * Lists those of these accounts that the index lacks: a backup restores their
+ * data but not the keychain. A secret that could not be read is tried each time.
+ */
 export const recoverAccounts = (pubkeys: string[]): Promise<void> =>
   exclusively(async () => {
     const {accounts, removing} = await readIndex()
     const known = [...accounts.map(entry => entry.pubkey), ...removing]
-    const found: Entry[] = []
-    for (const pubkey of pubkeys.filter(other => !known.includes(other))) {
-      const fingerprint = await withSecret(pubkey, secret =>
+    const found = pubkeys
+      .filter(pubkey => !known.includes(pubkey))
+      .map(pubkey => newEntry(pubkey, 'imported'))
+    const all = [...accounts, ...found]
+    for (const entry of all) {
+      entry.fingerprint ??= await withSecret(entry.pubkey, secret =>
         fingerprintOf(bytesToHex(secret)),
       ).catch(() => undefined)
-      found.push({...newEntry(pubkey, 'imported'), fingerprint})
     }
-    if (found.length > 0)
-      await changeIndex(() => ({accounts: [...accounts, ...found]}))
+    await changeIndex(() => ({accounts: all}))
   })

@@ -7,6 +7,7 @@ import {secretStore} from '#/platform/secretStore'
 import {withLock} from '#/platform/sharedStorage'
 
 import {type Fingerprint, fingerprintOf} from './fingerprint'
+import {readIndex} from './keyIndex'
 import {storeAccount} from './keyStore'
 import {
   compact,
@@ -122,16 +123,25 @@ export async function checkBackup(
   }
 }
 
-/** Turns the checked key into an account. It waits until `setUp` is done, so that a kill leaves the last step to repeat. */
-export const finishNewKey = (
-  setUp: (pubkey: string) => Promise<void>,
-): Promise<void> =>
+/** Turns the checked key into an account, and returns its pubkey. */
+export const finishNewKey = (): Promise<string> =>
   exclusively(async () => {
     const {hex, progress} = await readExisting()
     if (progress.step !== 'name') throw new NewKeyGoneError()
-    await setUp(await storeAccount(hexToBytes(hex), 'created'))
+    const pubkey = await storeAccount(hexToBytes(hex), 'created')
     await secretStore.remove(NAME)
+    return pubkey
   })
 
 export const discardNewKey = (): Promise<void> =>
   exclusively(() => secretStore.remove(NAME))
+
+/** Once the key is an account, by import or just before a kill, its waiting copy would outlast a removal. */
+export const discardNewKeyIfListed = (): Promise<void> =>
+  exclusively(async () => {
+    const waiting = await newKeyFingerprint().catch(() => undefined)
+    if (!waiting) return
+    const {accounts} = await readIndex()
+    if (accounts.some(entry => entry.fingerprint?.digest === waiting.digest))
+      await secretStore.remove(NAME)
+  })

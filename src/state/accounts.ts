@@ -9,14 +9,18 @@ import {
   storeAccount,
   unlistAccount,
 } from '#/keys/keyStore'
+import {discardNewKey, discardNewKeyIfListed} from '#/keys/newKey'
 import {unique} from '#/lib/collections'
 import {createSerialRunner} from '#/lib/serial'
 import {isHex32} from '#/nostr/event'
 import {secretStore} from '#/platform/secretStore'
 
+import {isUnsent, journals} from './lists/journal'
 import {attempt, showSheet, useOverlays} from './overlays'
+import {DEFAULT_RELAYS, relayRecord} from './relays'
 import {openSession, useSessionStore} from './session'
 import {changeSettings, getSettings} from './settings'
+import {READER} from './storage/records'
 import {allowRowsOf, eraseRowsOf, useRows} from './storage/rows'
 
 export const useAccounts = create<{
@@ -41,7 +45,6 @@ async function reload(): Promise<void> {
 }
 
 async function activate(pubkey: string | undefined): Promise<void> {
-  await changeSettings({activePubkey: pubkey ?? null})
   // A retry button or a menu belongs to the account that it was shown for.
   showSheet(undefined)
   useOverlays.setState({toast: undefined})
@@ -55,7 +58,11 @@ const preferredPubkey = () =>
 
 async function leaveIfUnlisted(): Promise<void> {
   const pubkey = useSessionStore.getState().session?.pubkey
-  if (pubkey && !listed(pubkey)) await activate(preferredPubkey())
+  if (!pubkey || listed(pubkey)) return
+  const next = preferredPubkey()
+  // Full storage must not keep a removed account open, and the next start chooses the same one anyway.
+  await changeSettings({activePubkey: next ?? null}).catch(() => {})
+  await activate(next)
 }
 
 /** Brings storage to a consistent state, however the last run ended, and opens the session. */
@@ -64,26 +71,44 @@ export const resumeAccount = (): Promise<void> =>
     await finishChanges(eraseRowsOf)
     const owners = Object.keys(useRows.getState()).map(key => key.split('/')[0])
     await recoverAccounts(unique(owners).filter(isHex32))
-    // Keys on an installation that has never been used are an earlier one's, and perhaps another person's.
-    if (!getSettings().consentAccepted) {
+    // Keys on an installation that has stored nothing are an earlier one's, and perhaps another person's.
+    if (owners.length === 0) {
+      await discardNewKey()
       for (const {pubkey} of await listAccounts())
         await changeAccount(pubkey, {dormant: true})
     }
+    await discardNewKeyIfListed()
     await reload()
     await openSession(preferredPubkey())
   })
+
+/** Whoever signs in while reading keeps the relays they chose. Nothing passes from one account to another. */
+async function keepReadersRelays(pubkey: string): Promise<void> {
+  const chosen = relayRecord.get(READER)
+  if (
+    useSessionStore.getState().session?.owner === READER &&
+    chosen !== DEFAULT_RELAYS &&
+    relayRecord.get(pubkey) === DEFAULT_RELAYS
+  )
+    await relayRecord.update(pubkey, () => chosen)
+}
 
 /** Makes a stored key the active account, also one that has only just been stored or found. */
 export const switchAccount = (pubkey: string): Promise<void> =>
   inTurn(async () => {
     await changeAccount(pubkey, {dormant: undefined})
     await reload()
-    if (listed(pubkey)) await activate(pubkey)
+    if (!listed(pubkey)) return
+    await keepReadersRelays(pubkey)
+    await changeSettings({activePubkey: pubkey})
+    await activate(pubkey)
   })
 
 /** Adds the account, or mends it if it is listed already, and selects it. Publishes nothing. */
 export async function importAccount(secret: Uint8Array): Promise<void> {
-  await switchAccount(await storeAccount(secret, 'imported'))
+  const pubkey = await storeAccount(secret, 'imported')
+  await discardNewKeyIfListed()
+  await switchAccount(pubkey)
 }
 
 export const labelAccount = (pubkey: string, label: string): Promise<void> =>
@@ -102,11 +127,17 @@ export const removeAccount = (pubkey: string): Promise<void> =>
   })
 
 /** What exists only on this device, and would go with the account. */
-export function countUnsent(owner: string): {posts: number; drafts: number} {
+export function countUnsent(
+  owner: string,
+): Record<'posts' | 'drafts' | 'lists', number> {
   const keys = Object.keys(useRows.getState())
   const count = (table: string) =>
     keys.filter(key => key.startsWith(`${owner}/${table}/`)).length
-  return {posts: count('pending') + count('unsent'), drafts: count('draft')}
+  return {
+    posts: count('pending') + count('unsent'),
+    drafts: count('draft'),
+    lists: journals.all(owner).filter(isUnsent).length,
+  }
 }
 
 /** Another tab may have removed an account that this one has open, and is still saving for. */

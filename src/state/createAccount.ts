@@ -17,12 +17,11 @@ export async function createAccount(displayName: string): Promise<void> {
   await assertNoSecret(displayName)
   if (characterCount(displayName) > LONGEST_NAME)
     throw new UserError(t`表示名は${LONGEST_NAME}文字以内にしてください。`)
-  await finishNewKey(async pubkey => {
-    await switchAccount(pubkey)
-    showToast(t`アカウントを作成しました`)
-    const {session} = useSessionStore.getState()
-    // The form has gone with the old session, so a failure is shown as a toast.
-    if (displayName && session?.pubkey === pubkey)
-      await attempt(() => saveProfile(session, {displayName}))
-  })
+  const pubkey = await finishNewKey()
+  await switchAccount(pubkey)
+  showToast(t`アカウントを作成しました`)
+  const {session} = useSessionStore.getState()
+  // The form has gone with the old session, so a failure is shown as a toast.
+  if (displayName && session?.pubkey === pubkey)
+    await attempt(() => saveProfile(session, {displayName}))
 }

@@ -1,6 +1,7 @@
 import {bytesToHex} from '@noble/hashes/utils.js'
 import * as SecureStore from 'expo-secure-store'
 import * as fc from 'fast-check'
+import {encrypt} from 'nostr-tools/nip49'
 
 import * as digest from '#/lib/digest'
 import {person} from '#sandbox/person'
@@ -33,6 +34,8 @@ test.each([
       .join('\n'),
   ],
   ['with its end cut off', stranger.nsec.slice(0, 55)],
+  ['typed as far as its fifth group', stranger.nsec.slice(0, 25)],
+  ['an exported ncryptsec', encrypt(stranger.secret, 'password', 1)],
   ['with a typo', `${stranger.nsec.slice(0, 12)}o${stranger.nsec.slice(13)}`],
   ['in a URL', `https://example.com/?key=${stranger.nsec}&x=1`],
   ['after a placeholder', `nsec1${'x'.repeat(58)} ${stranger.nsec}`],

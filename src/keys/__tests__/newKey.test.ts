@@ -25,11 +25,11 @@ test('no account exists until both groups have been typed correctly', async () =
 
   expect((await checkBackup({})).wrong).toEqual(asked)
   expect((await checkBackup({[a]: group(a), [b]: 'bbbbb'})).wrong).toEqual([b])
-  await expect(finishNewKey(async () => {})).rejects.toThrow()
+  await expect(finishNewKey()).rejects.toThrow()
   expect(await listAccounts()).toEqual([])
 
   await checkBackup({[a]: ` ${group(a).toUpperCase()}\u3000`, [b]: group(b)})
-  await finishNewKey(async () => {})
+  await finishNewKey()
   expect(await listAccounts()).toMatchObject([
     {pubkey: getPublicKey(parseSecret(nsec).secret), origin: 'created'},
   ])

@@ -41,6 +41,8 @@ function StepCount({step}: {step: (typeof STEPS)[number]}) {
 
 export function CreateScreen({navigation}: ScreenProps<'KeyCreate'>) {
   const [newKey, setNewKey] = useState<NewKey | 'none' | 'loading'>('loading')
+  // Anyone holding the phone can come back to a waiting key, so only the visit that made it skips the lock.
+  const [unlocked, setUnlocked] = useState(false)
   useEffect(() => {
     findNewKey()
       .then(found => (found?.putAside ? putNewKeyAside(false) : found))
@@ -65,9 +67,16 @@ export function CreateScreen({navigation}: ScreenProps<'KeyCreate'>) {
         <Protected step={step}>
           <StepCount step={step} />
           {newKey === 'none' ? (
-            <IntroStep onNext={setNewKey} />
+            <IntroStep
+              onNext={(made, isFresh) => {
+                setUnlocked(isFresh)
+                setNewKey(made)
+              }}
+            />
           ) : newKey.step === 'backup' ? (
             <BackupStep
+              unlocked={unlocked}
+              onUnlock={() => setUnlocked(true)}
               onNext={setNewKey}
               onDiscard={() => setNewKey('none')}
             />

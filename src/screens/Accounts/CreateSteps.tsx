@@ -1,9 +1,10 @@
 import {t} from '@lingui/core/macro'
 import Copy from 'lucide-react-native/icons/copy'
+import Eye from 'lucide-react-native/icons/eye'
 import IdCard from 'lucide-react-native/icons/id-card'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
-import {useEffect, useRef, useState} from 'react'
+import {useEffect, useEffectEvent, useRef, useState} from 'react'
 import {View} from 'react-native'
 
 import {Button} from '#/components/Button'
@@ -12,11 +13,12 @@ import {Field} from '#/components/Field'
 import {Icon, type LucideIcon} from '#/components/Icon'
 import {Text} from '#/components/Text'
 import {useAction} from '#/components/useAction'
-import {GROUP_LENGTH} from '#/keys/keyText'
+import {compact, GROUP_LENGTH} from '#/keys/keyText'
 import {
   beginNewKey,
   checkBackup,
   discardNewKey,
+  findNewKey,
   goToCheck,
   type NewKey,
   readNewKey,
@@ -27,7 +29,7 @@ import {radius, space, themed} from '#/theme'
 
 import {UNLEARNED_INPUT, VISIBLE_KEY_KEYBOARD} from './MaskedField'
 import {BrowserWarning, KeyGroups, Paragraph, Title} from './parts'
-import {copyNsec} from './secretAccess'
+import {confirmOwner, copyNsec} from './secretAccess'
 
 type Next = {onNext(newKey: NewKey): void}
 type Back = {onBack(): unknown}
@@ -77,8 +79,15 @@ function Point(props: {icon: LucideIcon; title: string; text: string}) {
   )
 }
 
-export function IntroStep({onNext}: Next) {
-  const begin = useAction(async () => onNext(await beginNewKey()))
+export function IntroStep({
+  onNext,
+}: {
+  onNext(newKey: NewKey, isFresh: boolean): void
+}) {
+  const begin = useAction(async () => {
+    const isFresh = !(await findNewKey())
+    onNext(await beginNewKey(), isFresh)
+  })
   return (
     <>
       <Title>{t`2つの鍵を作ります`}</Title>
@@ -104,11 +113,25 @@ export function IntroStep({onNext}: Next) {
   )
 }
 
-export function BackupStep({onNext, onDiscard}: Next & {onDiscard(): void}) {
+export function BackupStep({
+  onNext,
+  onDiscard,
+  unlocked,
+  onUnlock,
+}: Next & {
+  onDiscard(): void
+  /** Whether the key was made, or the device lock passed, since this screen opened. */
+  unlocked: boolean
+  onUnlock(): void
+}) {
   const [nsec, setNsec] = useState<string>()
-  useEffect(() => {
-    void attempt(async () => setNsec(await readNewKey()))
-  }, [])
+  const reveal = useAction(async () => {
+    if (!unlocked && !(await confirmOwner())) return
+    onUnlock()
+    setNsec(await readNewKey())
+  })
+  const revealAtOnce = useEffectEvent(reveal.run)
+  useEffect(() => void revealAtOnce(), [])
   const next = useAction(async () => onNext(await goToCheck()))
   async function discard() {
     const agreed = await confirm({
@@ -123,14 +146,26 @@ export function BackupStep({onNext, onDiscard}: Next & {onDiscard(): void}) {
     <>
       <Title>{t`秘密鍵を控える`}</Title>
       <Paragraph>{t`番号と一緒に紙に書くか、パスワード管理アプリに保存してください。ほかのアプリに切り替えても、ここから続けられます。`}</Paragraph>
-      {!!nsec && <KeyGroups nsec={nsec} />}
-      <Button
-        look="plain"
-        icon={Copy}
-        label={t`秘密鍵をコピー`}
-        onPress={() => attempt(() => copyNsec(readNewKey))}
-      />
-      <StepButtons label={t`次へ`} action={next} />
+      {!!reveal.error && <Callout tone="error" text={reveal.error} />}
+      {nsec ? (
+        <>
+          <KeyGroups nsec={nsec} />
+          <Button
+            look="plain"
+            icon={Copy}
+            label={t`秘密鍵をコピー`}
+            onPress={() => attempt(() => copyNsec(nsec))}
+          />
+          <StepButtons label={t`次へ`} action={next} />
+        </>
+      ) : (
+        <Button
+          icon={Eye}
+          label={t`秘密鍵を表示`}
+          busy={reveal.busy}
+          onPress={reveal.run}
+        />
+      )}
       <Button
         look="ghost"
         size="small"
@@ -147,11 +182,15 @@ export function CheckStep({
   onBack,
 }: Next & Back & {asked: number[]}) {
   const typed = useRef<Record<number, string>>({})
-  const [wrong, setWrong] = useState<number[]>([])
+  const [errors, setErrors] = useState<Record<number, string>>({})
+  const errorFor = (number: number) =>
+    compact(typed.current[number] ?? '').length === GROUP_LENGTH
+      ? t`一致しません。控えが正しいか、鍵と見比べてください。`
+      : t`この番号の${GROUP_LENGTH}文字だけを入力してください。`
   const check = useAction(async () => {
-    const result = await checkBackup(typed.current)
-    setWrong(result.wrong)
-    onNext(result.progress)
+    const {wrong, progress} = await checkBackup(typed.current)
+    setErrors(Object.fromEntries(wrong.map(n => [n, errorFor(n)])))
+    onNext(progress)
   })
   return (
     <>
@@ -167,11 +206,8 @@ export function CheckStep({
             testID="key-check-input"
             label={t`${number}番（先頭から${first}〜${last}文字目）`}
             keyboardType={VISIBLE_KEY_KEYBOARD}
-            error={
-              wrong.includes(number)
-                ? t`一致しません。控えが正しいか、鍵と見比べてください。`
-                : undefined
-            }
+            error={errors[number]}
+            onSubmitEditing={() => number === asked.at(-1) && check.run()}
             onChangeText={text => (typed.current[number] = text)}
           />
         )

@@ -27,8 +27,7 @@ function Backup({pubkey}: {pubkey: string}) {
   const reveal = useAction(async () => {
     if (await confirmOwner()) setNsec(await readNsec(pubkey))
   })
-  const copy = () =>
-    nsec ? copyNsec(async () => nsec) : copyAccountSecret(pubkey)
+  const copy = () => (nsec ? copyNsec(nsec) : copyAccountSecret(pubkey))
   return (
     <>
       <Callout

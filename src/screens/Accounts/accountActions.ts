@@ -25,7 +25,7 @@ import {copyAccountSecret} from './secretAccess'
 const openBackup = (pubkey: string) => go('KeyShow', {code: personCode(pubkey)})
 
 async function askToRemove({pubkey, hasSecret}: Account, name: string) {
-  const {posts, drafts} = countUnsent(pubkey)
+  const {posts, drafts, lists} = countUnsent(pubkey)
   const actions: PromptAction<'backup' | 'remove'>[] = [
     {id: 'remove', label: t`削除`, look: 'destructive'},
   ]
@@ -37,6 +37,8 @@ async function askToRemove({pubkey, hasSecret}: Account, name: string) {
       t`秘密鍵と、このアカウントの設定を端末から消します。バックアップがなければ鍵は失われ、このアカウントは二度と使えません。公開済みの投稿は残ります。`,
       posts > 0 && t`未送信の投稿${posts}件も消えます。`,
       drafts > 0 && t`この端末に保存した下書き${drafts}件も消えます。`,
+      lists > 0 &&
+        t`フォローやミュート、プロフィールなどの未送信の変更も消えます。`,
     ]
       .filter(Boolean)
       .join('\n'),

@@ -31,7 +31,7 @@ export async function copyPrivately(text: string): Promise<void> {
 }
 
 /** Copies a key that its owner may see. A browser cannot hide the copy, so there it asks first. */
-export async function copyNsec(read: () => Promise<string>): Promise<void> {
+export async function copyNsec(nsec: string): Promise<void> {
   const agreed =
     CAN_HIDE_COPY ||
     (await confirm({
@@ -39,12 +39,12 @@ export async function copyNsec(read: () => Promise<string>): Promise<void> {
       body: t`ブラウザでは、クリップボードの履歴やプレビューから秘密鍵を隠せません。貼り付けたあとは、履歴から消してください。`,
       label: t`コピー`,
     }))
-  if (agreed) await copyPrivately(await read())
+  if (agreed) await copyPrivately(nsec)
 }
 
 export const readNsec = (pubkey: string): Promise<string> =>
   withSecret(pubkey, writeNsec)
 
 export async function copyAccountSecret(pubkey: string): Promise<void> {
-  if (await confirmOwner()) await copyNsec(() => readNsec(pubkey))
+  if (await confirmOwner()) await copyNsec(await readNsec(pubkey))
 }

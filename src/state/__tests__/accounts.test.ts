@@ -4,7 +4,11 @@ import * as SecureStore from 'expo-secure-store'
 import {z} from 'zod'
 
 import {MissingSecretError} from '#/keys/keyStore'
+import {groupsOf} from '#/keys/keyText'
+import {beginNewKey, checkBackup, findNewKey, readNewKey} from '#/keys/newKey'
+import {parseSecret} from '#/keys/parseSecret'
 import {SecureWriteError} from '#/keys/writeChecked'
+import {followEdit} from '#/nostr/listEdit'
 import {person} from '#sandbox/person'
 import {eventually, startRelay, startSession} from '#test/world'
 
@@ -16,9 +20,12 @@ import {
   switchAccount,
   useAccounts,
 } from '../accounts'
+import {createAccount} from '../createAccount'
 import {describeError} from '../errors'
+import {changeJournal, withEdits} from '../lists/journal'
 import {showToast, useOverlays} from '../overlays'
 import {pendingTable, publish} from '../publish'
+import {chosenRelays} from '../relays'
 import {closeSession, useSessionStore} from '../session'
 import {changeSettings} from '../settings'
 import {defineTable} from '../storage/records'
@@ -134,7 +141,11 @@ test('removal counts what is unsent, and nothing in flight writes it back', asyn
   const {event, delivered} = await publish(old, note('届かない'))
   await drafts.put(aoi.pubkey, 'one', 'sealed')
   old.cache.remember('lists', 'feed', [event.id])
-  expect(countUnsent(aoi.pubkey)).toEqual({posts: 1, drafts: 1})
+  expect(countUnsent(aoi.pubkey)).toEqual({posts: 1, drafts: 1, lists: 0})
+  await changeJournal(aoi.pubkey, 3, journal =>
+    withEdits(journal, [followEdit(beni.pubkey, true)]),
+  )
+  expect(countUnsent(aoi.pubkey).lists).toBe(1)
 
   await removeAccount(aoi.pubkey)
   await delivered
@@ -237,9 +248,11 @@ test('an unreadable index is set aside and rebuilt', async () => {
 
 test('keys that outlive a reinstall are used only once chosen', async () => {
   await startSession({relays: [], people: [aoi, beni]})
+  await beginNewKey()
   await closeSession()
   await AsyncStorage.clear()
   await startSession()
+  expect(await findNewKey()).toBeUndefined()
   await changeSettings({consentAccepted: true})
   expect((await startSession()).pubkey).toBeUndefined()
   expect(pubkeys()).toEqual([])
@@ -249,6 +262,70 @@ test('keys that outlive a reinstall are used only once chosen', async () => {
   expect(useAccounts.getState().dormant).toMatchObject([{pubkey: aoi.pubkey}])
   await removeAccount(aoi.pubkey)
   expect(keychain()).not.toContain(aoi.pubkey)
+})
+
+test('unreadable settings are not taken for a reinstall', async () => {
+  await startSession({relays: [], people: [aoi]})
+  await AsyncStorage.setItem('kotozute/record/device/settings/', '{"v":1,"da')
+  expect((await startSession()).pubkey).toBe(aoi.pubkey)
+  expect(useAccounts.getState().dormant).toEqual([])
+})
+
+test('a secret that was unreadable while the index was rebuilt is found again', async () => {
+  await startSession({relays: [], people: [aoi]})
+  SecureStore.entries.clear()
+  await startSession()
+  SecureStore.entries.set(secretKey(aoi), bytesToHex(aoi.secret))
+  await startSession()
+  expect(useAccounts.getState().accounts).toMatchObject([{hasSecret: true}])
+})
+
+test('an account is removed even when storage is full', async () => {
+  await startSession({relays: [], people: [aoi]})
+  AsyncStorage.multiSet.mockImplementation(() =>
+    Promise.reject(new Error('full')),
+  )
+  await removeAccount(aoi.pubkey)
+  expect(session().pubkey).toBeUndefined()
+  expect(keychain()).not.toContain(aoi.pubkey)
+})
+
+test('a key imported while it is being created leaves no copy after its removal', async () => {
+  await startSession({relays: []})
+  await beginNewKey()
+  const {secret} = parseSecret(await readNewKey())
+  await importAccount(aoi.secret)
+  expect(await findNewKey()).toBeDefined()
+  await importAccount(secret)
+  await removeAccount(session().pubkey)
+  expect(keychain()).not.toContain(bytesToHex(secret))
+})
+
+test('a kill at any write of a creation leaves the key once: waiting, or as an account', async () => {
+  const outcomes = new Set()
+  await startSession({relays: []})
+  for (let writes = 0, finished = false; !finished; writes++) {
+    await beginNewKey()
+    const nsec = await readNewKey()
+    await checkBackup(['', ...groupsOf(nsec)])
+    finished = await killAfter(writes, () => createAccount(''))
+    const hex = bytesToHex(parseSecret(nsec).secret)
+    expect(keychain().split(hex)).toHaveLength(2)
+    const [pubkey] = pubkeys()
+    expect(!!(await findNewKey())).toBe(!pubkey)
+    outcomes.add(!pubkey)
+    if (pubkey) await removeAccount(pubkey)
+  }
+  expect(outcomes).toEqual(new Set([false, true]))
+})
+
+test("a reader who signs in keeps their relays, and the next account takes nobody's", async () => {
+  const relay = await startRelay()
+  await startSession({relays: [relay]})
+  await importAccount(aoi.secret)
+  expect(chosenRelays(aoi.pubkey)).toEqual([relay.url])
+  await importAccount(beni.secret)
+  expect(chosenRelays(beni.pubkey)).not.toContain(relay.url)
 })
 
 test('a secret in any field of an event is stopped, but can still be saved encrypted', async () => {

@@ -3,19 +3,15 @@ import * as Lock from 'expo-local-authentication'
 import * as Capture from 'expo-screen-capture'
 import * as SecureStore from 'expo-secure-store'
 import {encrypt} from 'nostr-tools/nip49'
-import {getPublicKey} from 'nostr-tools/pure'
 import {AppState, Platform} from 'react-native'
 
 import {storeAccount} from '#/keys/keyStore'
 import {groupsOf} from '#/keys/keyText'
 import {beginNewKey, goToCheck, readNewKey} from '#/keys/newKey'
-import {parseSecret} from '#/keys/parseSecret'
 import {App} from '#/shell/App'
 import {useAccounts} from '#/state/accounts'
 import {rootNavigation} from '#/state/navigation'
 import {useOnline} from '#/state/online'
-import {relayRecord} from '#/state/relays'
-import {READER} from '#/state/storage/records'
 import {cast} from '#sandbox/sample/cast'
 import {renderApp} from '#test/renderApp'
 import {eventually, startRelay} from '#test/world'
@@ -156,7 +152,7 @@ test('the key shows only after the lock, on a protected screen, and hides on lea
   )
 })
 
-test('a key made before a kill returns at its step, and its name outlasts being offline', async () => {
+test('a key made before a kill returns at its step, behind the lock, and its name outlasts being offline', async () => {
   const relay = await startRelay()
   await beginNewKey()
   await goToCheck()
@@ -164,11 +160,17 @@ test('a key made before a kill returns at its step, and its name outlasts being 
   await renderApp({relays: [relay]})
   await screen.findByText('控えを確かめる')
   await act(async () => useOnline.setState(false, true))
-  const pubkey = getPublicKey(parseSecret(nsec).secret)
-  await relayRecord.update(pubkey, () => relayRecord.get(READER))
 
   // Android's back button, and the header's.
+  Lock.authenticateAsync.mockResolvedValueOnce({
+    success: false,
+    error: 'lockout',
+  })
   await act(async () => rootNavigation.goBack())
+  await screen.findByText(/本人確認ができませんでした/)
+  expect(screen.queryByTestId('key-group')).toBeNull()
+  expect(screen.queryByText('秘密鍵をコピー')).toBeNull()
+  await press('秘密鍵を表示')
   expect(await shownKey()).toBe(nsec)
   expect(Capture.state).toEqual(PROTECTED)
   await press('次へ')
