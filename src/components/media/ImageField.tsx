@@ -36,7 +36,7 @@ export function ImageField({
   const {label} = field
   const [uploads, setUploads] = useState({count: 0, url: defaultValue})
   // Set only once typing has ended: a half-typed address would be a request to some other host.
-  const [shown, setShown] = useState(defaultValue)
+  const [shown, setShown] = useState('')
   const [typed, setTyped] = useState(defaultValue)
   const attachments = useAttachments([], {
     most: 1,
@@ -59,6 +59,11 @@ export function ImageField({
   useEffect(() => {
     if (arrived) clear()
   }, [arrived])
+  const show = () =>
+    void attempt(() => assertNoSecret(typed).then(() => setShown(typed)))
+  // A reopened draft may hold an address that was stopped when it was typed.
+  const showFirst = useEffectEvent(show)
+  useEffect(() => showFirst(), [])
 
   return (
     <View style={{gap: space.sm}}>
@@ -75,9 +80,7 @@ export function ImageField({
           setTyped(text)
           onChange(text)
         }}
-        onBlur={() =>
-          void attempt(() => assertNoSecret(typed).then(() => setShown(typed)))
-        }
+        onBlur={show}
         before={
           <Thumbnail
             url={shown === typed ? webUrl(shown) : undefined}
