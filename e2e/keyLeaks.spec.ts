@@ -53,6 +53,17 @@ test('no secret is stored, sent or logged while keys are created, imported, used
     await expect(shownText(page, '秘密鍵が含まれているため')).toBeVisible()
     await leaks.snapshot()
   }
+  // Pictures are requested by the preview, and by the form when its draft is reopened.
+  await app.visit('/articles/edit')
+  const field = name => page.getByRole('textbox', {name, exact: true})
+  await field('本文').fill(`![](${site.origin}/${created}.png)`)
+  await field('カバー画像').fill(`${site.origin}/${hex}.png`)
+  await expect(page).toHaveURL(/draft=/)
+  await expect(shown(page, 'draft-state')).toHaveText('この端末に保存済み')
+  await page.reload()
+  await expect(field('カバー画像')).toHaveValue(new RegExp(hex))
+  await page.getByRole('tab', {name: 'プレビュー'}).click()
+  await expect(shown(page, 'toast')).toContainText('秘密鍵が含まれているため')
 
   await app.visit()
   await openAccounts(page)

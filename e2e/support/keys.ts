@@ -40,5 +40,7 @@ export async function removeActiveAccount(page) {
   await openAccounts(page)
   await button(page, 'この端末から削除').click()
   await button(page, '削除').click()
+  // Home opens with the toasts cleared, so the next one is not an earlier removal's.
+  await expect(shown(page, 'compose-open')).toBeVisible()
   await expect(shown(page, 'toast')).toContainText('削除しました')
 }

@@ -13,7 +13,7 @@ import {assertOnline} from './online'
 import {attempt, showToast} from './overlays'
 import {describeRefusal, isSuperseded} from './refusals'
 import {type Purpose, PURPOSES, relaysFor} from './relays'
-import {assertNoSecret} from './secretGuard'
+import {assertNoSecretIn} from './secretGuard'
 import {type Session, signerOf} from './session'
 import {defineTable} from './storage/records'
 import {eventSchema} from './storage/schemas'
@@ -73,7 +73,7 @@ export async function signForSending(
 ): Promise<NostrEvent> {
   const signer = signerOf(session)
   assertOnline()
-  await assertNoSecret([template.content, ...template.tags.flat()].join('\0'))
+  await assertNoSecretIn(template)
   return signer.sign(template)
 }
 

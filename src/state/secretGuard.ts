@@ -2,6 +2,7 @@ import {t} from '@lingui/core/macro'
 
 import {holdsSecret} from '#/keys/guard'
 import {UserError} from '#/lib/errors'
+import type {Template} from '#/nostr/event'
 
 /** Stops text that holds a secret key. Everything typed passes here before it leaves the device. */
 export async function assertNoSecret(text: string): Promise<void> {
@@ -11,3 +12,9 @@ export async function assertNoSecret(text: string): Promise<void> {
     )
   }
 }
+
+export const assertNoSecretIn = ({
+  content,
+  tags,
+}: Pick<Template, 'content' | 'tags'>): Promise<void> =>
+  assertNoSecret([content, ...tags.flat()].join('\0'))

@@ -12,7 +12,8 @@ import {Text} from '#/components/Text'
 import {useAction} from '#/components/useAction'
 import type {Manuscript} from '#/nostr/draft'
 import type {Desk, DeskState} from '#/state/drafts/desk'
-import {showToast} from '#/state/overlays'
+import {attempt, showToast} from '#/state/overlays'
+import {assertNoSecretIn} from '#/state/secretGuard'
 import {space} from '#/theme'
 
 import {articleSchema, toFields, toForm} from './articleForm'
@@ -60,6 +61,12 @@ export function Editor({desk}: {desk: Desk}) {
       })
     } else showToast(t`下書きを保存しました`)
   })
+  async function openPreview() {
+    const manuscript = desk.preview()
+    // The preview requests its pictures from their hosts.
+    await assertNoSecretIn(manuscript)
+    setPreview(manuscript)
+  }
   const safety = kept === 'device' ? t`内容はこの端末に保存されています。` : ''
   const error = failure ?? (action.error && action.error + safety)
 
@@ -83,7 +90,8 @@ export function Editor({desk}: {desk: Desk}) {
         selected={preview ? 'preview' : 'edit'}
         onSelect={tab => {
           Keyboard.dismiss()
-          setPreview(tab === 'preview' ? desk.preview() : undefined)
+          if (tab === 'preview') void attempt(openPreview)
+          else setPreview(undefined)
         }}
         items={[
           {id: 'edit', label: t`編集`},
