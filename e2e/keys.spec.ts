@@ -273,6 +273,8 @@ test('removal warns, names what is unsent, offers a backup, and ends in reader m
   const tab = await context.newPage()
   await tab.goto(site.origin)
   await expect(following(tab)).toBeEnabled()
+  // A tab in the background draws a frame a second, and every click waits for several.
+  await page.bringToFront()
 
   await app.visit('/accounts')
   await button(page, 'この端末から削除').click()
