@@ -1,7 +1,13 @@
 import {t} from '@lingui/core/macro'
-import {createDrawerNavigator, useDrawerStatus} from '@react-navigation/drawer'
+import {
+  createDrawerNavigator,
+  useDrawerProgress,
+  useDrawerStatus,
+} from '@react-navigation/drawer'
 import {type ComponentType, useEffect, useState} from 'react'
 import {Platform, useWindowDimensions} from 'react-native'
+import {useAnimatedReaction} from 'react-native-reanimated'
+import {scheduleOnRN} from 'react-native-worklets'
 
 import {ArrivalBanner} from '#/screens/Notifications/ArrivalBanner'
 import {NotificationPanel} from '#/screens/Notifications/NotificationPanel'
@@ -22,14 +28,22 @@ const SLIDE_MS = 350
 
 type ContentProps = {
   width: number
-  dragged: boolean
   onOpenChange(open: boolean): void
 }
 
 /** Empty while out of sight, so that a closed drawer costs nothing and takes no focus. */
-function Content({width, dragged, onOpenChange}: ContentProps) {
+function Content({width, onOpenChange}: ContentProps) {
   const open = useDrawerStatus() === 'open'
-  const wanted = open || dragged
+  // A drag shows in the progress alone: the navigator's gesture events reach no listener.
+  const progress = useDrawerProgress()
+  const [inSight, setInSight] = useState(false)
+  useAnimatedReaction(
+    () => progress.get() > 0,
+    (now, before) => {
+      if (now !== before) scheduleOnRN(setInSight, now)
+    },
+  )
+  const wanted = open || inSight
   const [present, setPresent] = useState(false)
   if (wanted && !present) setPresent(true)
   useEffect(() => onOpenChange(open), [open, onOpenChange])
@@ -53,19 +67,11 @@ export function DrawerHost({main}: {main: ComponentType}) {
   const {pubkey} = useSession()
   const width = Math.min(useWindowDimensions().width - SCRIM, WIDEST)
   const [open, setOpen] = useState(false)
-  const [dragged, setDragged] = useState(false)
   return (
     <>
       <RunningInbox />
       <Drawer.Navigator
-        drawerContent={() => (
-          <Content width={width} dragged={dragged} onOpenChange={setOpen} />
-        )}
-        screenListeners={{
-          gestureStart: () => setDragged(true),
-          gestureEnd: () => setDragged(false),
-          gestureCancel: () => setDragged(false),
-        }}
+        drawerContent={() => <Content width={width} onOpenChange={setOpen} />}
         screenOptions={{
           headerShown: false,
           drawerPosition: 'right',

@@ -1,4 +1,11 @@
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native'
+import {makeMutable} from 'react-native-reanimated'
 
 import {nowSeconds} from '#/lib/time'
 import {rootNavigation} from '#/state/navigation'
@@ -7,6 +14,17 @@ import {renderApp} from '#test/renderApp'
 import {startRelay} from '#test/world'
 
 const {hinata, mio, ren} = cast
+
+// No finger can drag here, so a test may move the drawer's progress by hand.
+let mockProgress
+jest.mock('@react-navigation/drawer', () => {
+  const drawer = jest.requireActual('@react-navigation/drawer')
+  return {
+    ...drawer,
+    useDrawerProgress: () => mockProgress ?? drawer.useDrawerProgress(),
+  }
+})
+afterEach(() => (mockProgress = undefined))
 
 test('the banner and the bell announce a reaction, and the drawer breaks it down and opens the post', async () => {
   const toHer = ['p', hinata.pubkey]
@@ -53,4 +71,16 @@ test('the banner and the bell announce a reaction, and the drawer breaks it down
   await waitFor(() =>
     expect(screen.queryByTestId('notifications', hidden)).toBeNull(),
   )
+})
+
+test('the drawer has its content while it is dragged in, and none after it is let go', async () => {
+  mockProgress = makeMutable(0)
+  await renderApp({relays: [await startRelay()], people: [hinata]})
+  const panel = () =>
+    screen.queryByTestId('notifications', {includeHiddenElements: true})
+  expect(panel()).toBeNull()
+  await act(async () => mockProgress.set(0.2))
+  await waitFor(() => expect(panel()).not.toBeNull())
+  await act(async () => mockProgress.set(0))
+  await waitFor(() => expect(panel()).toBeNull())
 })
