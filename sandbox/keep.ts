@@ -7,12 +7,30 @@ import {
 } from 'node:fs'
 import path from 'node:path'
 
+import type {Filter} from 'nostr-tools/filter'
+
 import {parseJson} from '#/lib/text'
 import {nowSeconds} from '#/lib/time'
-import {readEvent} from '#/nostr/event'
+import {type NostrEvent, readEvent} from '#/nostr/event'
 
 import {seedSample} from './sample'
+import {cast} from './sample/cast'
+import {news} from './sample/inbox'
 import type {Site} from './site'
+
+const NEWS_AFTER_MS = 5000
+
+/** Soon after Hinata first listens for notifications some arrive, so that the bell and the banner show. */
+function sendNewsOnce({relays: [relay]}: Site, sample: NostrEvent[]): void {
+  if (!relay) return
+  relay.switches.intercept = ([type, , filter]) => {
+    const {limit, '#p': people} = (filter ?? {}) as Filter
+    if (type !== 'REQ' || limit !== 0 || !people?.includes(cast.hinata.pubkey))
+      return
+    relay.switches.intercept = undefined
+    setTimeout(() => relay.seed(news(sample)), NEWS_AFTER_MS).unref()
+  }
+}
 
 /**
  * Seeds the sample and keeps what is posted across restarts. Once something
@@ -24,7 +42,7 @@ export function seedAndKeep(site: Site, directory: string): void {
   const epoch = existsSync(epochFile)
     ? Number(readFileSync(epochFile, 'utf8'))
     : nowSeconds()
-  seedSample(site, epoch)
+  sendNewsOnce(site, seedSample(site, epoch))
   site.relays.forEach((relay, i) => {
     const log = path.join(directory, `relay-${i}.jsonl`)
     const lines = existsSync(log) ? readFileSync(log, 'utf8').split('\n') : []

@@ -19,6 +19,9 @@ const GUESTS = {
   saku: '朔',
 }
 
+const PUDDING =
+  '固めのプリン、試作七回目でようやく納得のいく味になりました。土曜日から出します。'
+
 const HOUR = 60
 const DAY = 24 * HOUR
 
@@ -60,12 +63,7 @@ export const inbox: Scene = ({minutesAgo, picture, relay}) => {
   const repost = (who: Person, minutes: number, post: NostrEvent) =>
     add(who, minutes, 6, JSON.stringify(post), about(post))
 
-  const pudding = add(
-    hinata,
-    55,
-    1,
-    '固めのプリン、試作七回目でようやく納得のいく味になりました。土曜日から出します。',
-  )
+  const pudding = add(hinata, 55, 1, PUDDING)
   react(about(pudding), 6, '+ 🍮 + :niko: 🍮 + 🎉 + 🍮 :niko: + 😋 +')
   repost(koharu, 21, pudding)
   repost(yuzu, 33, pudding)
@@ -133,4 +131,19 @@ export const inbox: Scene = ({minutesAgo, picture, relay}) => {
   react(about(sea), 4 * DAY + 20 * HOUR, '+ 🌊 + +', 5)
   react(about(sea), 3 * DAY + 4 * HOUR, '+', 12)
   return events
+}
+
+/** Reactions and a reply dated now. The rest of the sample is history, which starts as read. */
+export function news(sample: readonly NostrEvent[]): NostrEvent[] {
+  const {id = ''} = sample.find(({content}) => content === PUDDING) ?? {}
+  const toHer = ['p', hinata.pubkey]
+  const tags = [['e', id], toHer]
+  return [
+    person('minato').sign({
+      content: '持ち帰りもできますか？',
+      tags: [['e', id, '', 'root'], toHer],
+    }),
+    person('ito').sign({kind: 7, content: '🍮', tags}),
+    person('saku').sign({kind: 7, content: '+', tags}),
+  ]
 }
