@@ -3,7 +3,6 @@ import {runInThisContext} from 'node:vm'
 import {format} from 'date-fns/format'
 
 import {noticeRule} from '#/nostr/notification'
-import {tallyOf} from '#/nostr/notificationDigest'
 import {inboxOf} from '#/state/notifications/inbox'
 import {muteRuleOf} from '#/state/visibility'
 
@@ -51,8 +50,8 @@ export const summaryOf = days =>
       day: format(start * 1000, 'yyyy-MM-dd'),
       type: row.type,
       post: row.post,
-      people: tallyOf(row).people.length,
-      chips: tallyOf(row).counts.map(({reaction, count}) => [reaction, count]),
+      people: row.headcount,
+      chips: row.counts.map(({reaction, count}) => [reaction, count]),
     })),
   )
 

@@ -152,10 +152,22 @@ function wordsOf({text = '', reaction}: Notice): string {
   return face?.type === 'text' ? face.text : text
 }
 
+/** As much of a channel message as its notice keeps. */
+const asMessage = ({id, pubkey, at, text = ''}: Notice): NostrEvent => ({
+  id,
+  pubkey,
+  created_at: at,
+  kind: Kind.ChannelMessage,
+  content: text,
+  tags: [],
+  sig: '',
+})
+
 /** The mutes, for notices. Given the tags of a follow list, it also leaves out everyone else. */
 export function noticeRule(
   mutes: MuteRule,
   follows?: readonly Tag[],
+  hidesInChannel?: (message: NostrEvent) => boolean,
 ): NoticeRule {
   const followed = follows && new Set(tagValues({tags: follows}, 'p'))
   return (notice, post) => {
@@ -164,6 +176,7 @@ export function noticeRule(
     return (
       (followed?.has(pubkey) ?? true) &&
       !mutes.hidesUser(pubkey) &&
+      !(notice.type === 'channel' && hidesInChannel?.(asMessage(notice))) &&
       !within.some(mutes.hidesThread) &&
       !mutes.hidesText(wordsOf(notice))
     )

@@ -5,10 +5,19 @@ import {getOrCreate} from '#/lib/collections'
 import type {Reference} from './event'
 import type {Notice, NoticeType} from './notification'
 import {LIKE} from './reaction'
-import {type Tally, tallyReactions} from './tally'
+import {
+  type Reacted,
+  type ReactionCount,
+  type Reactor,
+  RunningTally,
+  type Tally,
+  tallyReactions,
+} from './tally'
+
+const MOST_READ_FIRST = ['read', 'seen', 'unread'] as const
 
 /** `seen` is read, but only since the drawer was opened. */
-export type Freshness = 'unread' | 'seen' | 'read'
+export type Freshness = (typeof MOST_READ_FIRST)[number]
 
 /** A notice that is to be shown. Reactions and reposts have the post that they are grouped under. */
 export type Entry = {notice: Notice; post?: Reference; freshness: Freshness}
@@ -20,6 +29,8 @@ export type Row = {
   post?: Reference
   /** Newest first, and never empty. */
   entries: readonly Entry[]
+  headcount: number
+  counts: ReactionCount[]
   at: number
   /** Where it is sorted: `at`, unless the order is being held. */
   rank: number
@@ -39,8 +50,6 @@ export const dayOf = (time: number): number =>
 /** A day can be 23 to 25 hours long, so this aims at the middle of the next. */
 export const dayAfter = (start: number): number => dayOf(start + 36 * 3600)
 
-type Bucket = {key: string; day: number; entries: Entry[]; row?: Row}
-
 const compareEntries = ({notice: a}: Entry, {notice: b}: Entry) =>
   b.at - a.at || (a.id < b.id ? -1 : a.id > b.id ? 1 : 0)
 
@@ -58,26 +67,41 @@ function placeOf<T>(list: T[], item: T, compare: (a: T, b: T) => number) {
   return low
 }
 
-/** Repeating a reaction that was already read is nothing new. */
-function summarise(entries: Entry[]): Pick<Row, 'unread' | 'fresh' | 'grew'> {
-  const news = new Map<string, Map<string | undefined, boolean>>()
-  let grew = false
-  for (const {notice, freshness} of entries) {
-    if (freshness === 'read') continue
-    const acts = getOrCreate(news, notice.pubkey, () => new Map())
-    const isUnread = acts.get(notice.reaction) ?? true
-    acts.set(notice.reaction, isUnread && freshness === 'unread')
-  }
-  for (const {notice, freshness} of news.size > 0 ? entries : []) {
-    if (freshness !== 'read') continue
-    news.get(notice.pubkey)?.delete(notice.reaction)
-    grew = true
-  }
-  const acts = [...news.values()].flatMap(each => [...each.values()])
-  return {
-    unread: acts.includes(true),
-    fresh: acts.length,
-    grew: grew && acts.length > 0,
+const actOf = ({notice: {pubkey, reaction = LIKE}}: Entry): Reacted => ({
+  pubkey,
+  reaction,
+})
+
+/** A row in the making. Its totals run, so that one more entry costs the same however many it holds. */
+class Bucket {
+  row?: Row
+  readonly entries: Entry[] = []
+  readonly tally = new RunningTally()
+  /** Distinct acts. One that was repeated is as old as its most read copy. */
+  readonly acts: Record<Freshness, number> = {unread: 0, seen: 0, read: 0}
+  private readonly copies = new Map<string, Record<Freshness, number>>()
+
+  constructor(
+    readonly key: string,
+    readonly day: number,
+  ) {}
+
+  count(entry: Entry, by: 1 | -1): void {
+    const place = placeOf(this.entries, entry, compareEntries)
+    if (by > 0) this.entries.splice(place, 0, entry)
+    else this.entries.splice(place, 1)
+    const act = actOf(entry)
+    this.tally.count(act, by)
+    const copies = getOrCreate(this.copies, act.pubkey + act.reaction, () => ({
+      unread: 0,
+      seen: 0,
+      read: 0,
+    }))
+    const before = MOST_READ_FIRST.find(each => copies[each] > 0)
+    copies[entry.freshness] += by
+    const after = MOST_READ_FIRST.find(each => copies[each] > 0)
+    if (before) this.acts[before]--
+    if (after) this.acts[after]++
   }
 }
 
@@ -114,11 +138,8 @@ export class Digest {
     const known = this.placed.get(notice.id)
     if (known?.bucket.key === key && known.entry.freshness === freshness) return
     this.delete(notice.id)
-    const bucket = getOrCreate(this.buckets, key, (): Bucket => {
-      return {key, day, entries: []}
-    })
-    const {entries} = bucket
-    entries.splice(placeOf(entries, entry, compareEntries), 0, entry)
+    const bucket = getOrCreate(this.buckets, key, () => new Bucket(key, day))
+    bucket.count(entry, 1)
     this.placed.set(notice.id, {entry, bucket})
     this.dirty.add(bucket)
   }
@@ -126,8 +147,7 @@ export class Digest {
   delete(id: string): void {
     const known = this.placed.get(id)
     if (!known) return
-    const {entries} = known.bucket
-    entries.splice(placeOf(entries, known.entry, compareEntries), 1)
+    known.bucket.count(known.entry, -1)
     this.placed.delete(id)
     this.dirty.add(known.bucket)
   }
@@ -168,29 +188,48 @@ export class Digest {
   }
 
   private rowOf(bucket: Bucket): Row | undefined {
-    const {key, entries, row: before} = bucket
+    const {key, entries, tally, acts, row: before} = bucket
     if (!entries[0]) return undefined
     const {notice, post} = entries[0]
     const {type, at} = notice
     const rank = this.held && before ? before.rank : at
     if (rank !== at) this.held?.add(bucket)
-    const summary = summarise(entries)
-    return {key, type, post, entries: [...entries], at, rank, ...summary}
+    const fresh = acts.unread + acts.seen
+    return {
+      key,
+      type,
+      post,
+      entries: entries.slice(),
+      headcount: tally.headcount,
+      counts: tally.counts,
+      at,
+      rank,
+      unread: acts.unread > 0,
+      fresh,
+      grew: fresh > 0 && acts.read > 0,
+    }
   }
 }
 
-const tallies = new WeakMap<Row, Tally>()
-
-/** A row's people, newest first, and its reactions. Only rows that are looked at are counted. */
-export function tallyOf(row: Row): Tally {
-  const tally =
-    tallies.get(row) ??
-    tallyReactions(
-      row.entries.map(({notice: {pubkey, reaction = LIKE}}) => ({
-        pubkey,
-        reaction,
-      })),
-    )
-  tallies.set(row, tally)
-  return tally
+/** The people who acted last. */
+export function latestPeople({entries}: Row, most: number): string[] {
+  const people = new Set<string>()
+  for (const {notice} of entries) {
+    if (people.size >= most) break
+    people.add(notice.pubkey)
+  }
+  return [...people]
 }
+
+const reactors = new WeakMap<Row, Reactor[]>()
+
+/** A row's reactions, and its people, newest first. They are listed only when asked for. */
+export const tallyOf = (row: Row): Tally => ({
+  counts: row.counts,
+  get people() {
+    const people =
+      reactors.get(row) ?? tallyReactions(row.entries.map(actOf)).people
+    reactors.set(row, people)
+    return people
+  },
+})

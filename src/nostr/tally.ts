@@ -18,23 +18,47 @@ const mostFrequentFirst = (a: ReactionCount, b: ReactionCount): number =>
   Number(b.reaction === LIKE) - Number(a.reaction === LIKE) ||
   (a.reaction < b.reaction ? -1 : 1)
 
-/** Counts reactions to one target. A person who repeats a reaction counts once. */
-export function tallyReactions(items: Iterable<Reacted>): Tally {
-  const byPerson = new Map<string, Set<Reaction>>()
-  const counts = new Map<Reaction, ReactionCount>()
-  for (const {pubkey, reaction} of items) {
-    const used = getOrCreate(byPerson, pubkey, () => new Set<Reaction>())
-    if (used.has(reaction)) continue
-    used.add(reaction)
-    getOrCreate(counts, reaction, () => ({reaction, count: 0})).count++
+/** Adds to a key's count, which is dropped at zero. Gives 1 if the key appeared, -1 if it went, else 0. */
+function adjust<Key>(counts: Map<Key, number>, key: Key, by: number): number {
+  const before = counts.get(key) ?? 0
+  if (before + by > 0) counts.set(key, before + by)
+  else counts.delete(key)
+  return Math.sign(before + by) - Math.sign(before)
+}
+
+/** Counts reactions to one target as they come and go. A person who repeats a reaction counts once. */
+export class RunningTally {
+  private readonly byPerson = new Map<string, Map<Reaction, number>>()
+  private readonly byReaction = new Map<Reaction, number>()
+
+  count({pubkey, reaction}: Reacted, by: 1 | -1): void {
+    const used = getOrCreate(this.byPerson, pubkey, () => new Map())
+    adjust(this.byReaction, reaction, adjust(used, reaction, by))
+    if (used.size === 0) this.byPerson.delete(pubkey)
   }
-  return {
-    people: [...byPerson].map(([pubkey, used]) => ({
+
+  get headcount(): number {
+    return this.byPerson.size
+  }
+
+  get people(): Reactor[] {
+    return [...this.byPerson].map(([pubkey, used]) => ({
       pubkey,
-      reactions: [...used],
-    })),
-    counts: [...counts.values()].sort(mostFrequentFirst),
+      reactions: [...used.keys()],
+    }))
   }
+
+  get counts(): ReactionCount[] {
+    return [...this.byReaction]
+      .map(([reaction, count]) => ({reaction, count}))
+      .sort(mostFrequentFirst)
+  }
+}
+
+export function tallyReactions(items: Iterable<Reacted>): Tally {
+  const tally = new RunningTally()
+  for (const item of items) tally.count(item, 1)
+  return {people: tally.people, counts: tally.counts}
 }
 
 /** Those who used this reaction, or everyone when none is given. */

@@ -2,7 +2,13 @@ import * as fc from 'fast-check'
 
 import {setZone, summaryOf, utc} from '#test/inbox'
 
-import {dayAfter, dayOf, Digest} from '../notificationDigest'
+import {
+  dayAfter,
+  dayOf,
+  Digest,
+  latestPeople,
+  tallyOf,
+} from '../notificationDigest'
 
 const entry = (id, at, more = {}) => ({
   notice: {id, at, pubkey: id, type: 'reaction', reaction: '+', ...more},
@@ -103,6 +109,11 @@ test.each(WEEKS)(
           ),
         )
         expect(digest.unreadRows.size).toBe(unread.length)
+        for (const row of digest.days.flatMap(day => day.rows)) {
+          const listed = tallyOf(row).people.map(({pubkey}) => pubkey)
+          expect(listed).toHaveLength(row.headcount)
+          expect(latestPeople(row, 3)).toEqual(listed.slice(0, 3))
+        }
         const times = digest.days.flatMap(day => day.rows.map(row => row.at))
         expect(times).toEqual([...times].sort((a, b) => b - a))
       }),

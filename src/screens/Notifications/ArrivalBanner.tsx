@@ -52,10 +52,7 @@ export function ArrivalBanner() {
         style={styles.banner}>
         <NoticeIcon type={newest.type} />
         <View style={styles.words}>
-          <Headline
-            type={newest.type}
-            people={people.map(pubkey => ({pubkey}))}
-          />
+          <Headline type={newest.type} people={people} />
           {others > 0 && (
             <Text size={12} color="secondary">
               {t`ほかに${others}件の通知`}

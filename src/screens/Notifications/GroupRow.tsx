@@ -14,7 +14,7 @@ import {ReactorRow} from '#/components/reactions/ReactorRow'
 import {Text} from '#/components/Text'
 import {Touchable} from '#/components/Touchable'
 import {parseAddress} from '#/nostr/event'
-import {type Row, tallyOf} from '#/nostr/notificationDigest'
+import {latestPeople, type Row, tallyOf} from '#/nostr/notificationDigest'
 import type {Reactor} from '#/nostr/tally'
 import {showMenu} from '#/state/overlays'
 import {purposeOfKind} from '#/state/purpose'
@@ -24,7 +24,7 @@ import {space, TOUCH} from '#/theme'
 
 import {mutePost, openSubject} from './actions'
 import {Excerpt} from './Excerpt'
-import {Headline} from './Headline'
+import {Headline, NAMED} from './Headline'
 import type {Expansion} from './lines'
 import {Face, ICON_COLUMN, NewMark, RowFrame, useRowStyle} from './RowFrame'
 
@@ -44,14 +44,13 @@ export const GroupRow = memo(function GroupRow({
   const session = useSession()
   const {key, type, post = ''} = row
   const query = useEvent(post, purposeOfKind(parseAddress(post) ?? {}))
-  const tally = tallyOf(row)
-  const {people} = tally
-  const count = people.length
+  const count = row.headcount
+  const people = latestPeople(row, Math.max(faces, NAMED))
   const open = () => openSubject(post, query.event)
   return (
     <RowFrame row={row} continued={!!expansion} onPress={open}>
       <View style={styles.line}>
-        {people.slice(0, faces).map(({pubkey}) => (
+        {people.slice(0, faces).map(pubkey => (
           <Face key={pubkey} pubkey={pubkey} />
         ))}
         <Touchable
@@ -74,13 +73,13 @@ export const GroupRow = memo(function GroupRow({
         </Touchable>
       </View>
       <Touchable feedback="fade" onPress={open} style={styles.words}>
-        <Headline type={type} people={people} />
+        <Headline type={type} people={people} count={count} />
         <Excerpt query={query} />
       </Touchable>
       {type === 'reaction' && (
         <ReactionChips
           key={key}
-          tally={tally}
+          tally={tallyOf(row)}
           selected={expansion?.reaction}
           onSelect={reaction => onExpand(key, {reaction})}
         />

@@ -33,7 +33,7 @@ export function NoticeIcon({type}: {type: NoticeType}) {
   return <Icon {...MARKS[type]} />
 }
 
-const NAMED = 2
+export const NAMED = 2
 const LONGEST_NAME = 24
 
 function Name({pubkey}: {pubkey: string}) {
@@ -50,14 +50,17 @@ function Name({pubkey}: {pubkey: string}) {
 export function Headline({
   type,
   people,
+  count = people.length,
 }: {
   type: NoticeType
-  people: readonly {pubkey: string}[]
+  people: readonly string[]
+  /** Everyone, when `people` are only the first. */
+  count?: number
 }) {
-  const others = people.length - NAMED
+  const others = count - NAMED
   return (
     <Text leading="post">
-      {people.slice(0, NAMED).map(({pubkey}, i) => (
+      {people.slice(0, NAMED).map((pubkey, i) => (
         <Fragment key={pubkey}>
           {i > 0 && t`、`}
           <Name pubkey={pubkey} />

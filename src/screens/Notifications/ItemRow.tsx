@@ -30,7 +30,7 @@ export const ItemRow = memo(function ItemRow({row}: {row: Row}) {
       <View style={styles.top}>
         <Face pubkey={pubkey} />
         <Touchable feedback="fade" onPress={open} style={styles.words}>
-          <Headline type={row.type} people={[{pubkey}]} />
+          <Headline type={row.type} people={[pubkey]} />
           <View style={styles.when}>
             <Age time={row.at} />
             <NewMark row={row} />

@@ -5,12 +5,13 @@ import {
   type ListRenderItemInfo,
 } from '@shopify/flash-list'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import {useEffect, useRef, useState} from 'react'
-import {StyleSheet, View} from 'react-native'
+import {useEffect, useEffectEvent, useRef, useState} from 'react'
+import {AppState, StyleSheet, View} from 'react-native'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
 import {Boundary} from '#/components/Boundary'
 import {Button} from '#/components/Button'
+import {unique} from '#/lib/collections'
 import {useInbox, useInboxState} from '#/state/notifications'
 import {space} from '#/theme'
 
@@ -49,14 +50,25 @@ export function NoticeList({tab, open, faces, emptyHint}: Props) {
   const list = useRef<FlashListRef<Line>>(null)
   const nearEnd = last >= lines.length - NEAR_END
 
+  const inView = unique(
+    lines
+      .slice(first, last + 1)
+      .flatMap(line => ('row' in line ? [line.row] : [])),
+  )
+  const see = useEffectEvent(() => {
+    if (AppState.currentState !== 'background') inbox.see(inView)
+  })
+  const keysInView = inView.map(({key}) => key).join()
+  const hasUnread = inView.some(({unread}) => unread)
+  // Not restarted by each arrival, or a steady stream would keep everything unread.
   useEffect(() => {
     if (!open) return
-    const rows = lines
-      .slice(first, last + 1)
-      .flatMap(line => ('row' in line ? [line.row] : []))
-    const timer = setTimeout(() => inbox.see([...new Set(rows)]), SEEN_AFTER_MS)
-    return () => clearTimeout(timer)
-  }, [inbox, open, lines, first, last])
+    const timer = setInterval(() => {
+      see()
+      if (!hasUnread) clearInterval(timer)
+    }, SEEN_AFTER_MS)
+    return () => clearInterval(timer)
+  }, [open, keysInView, hasUnread])
 
   const onExpand = (key: string, expansion: Expansion | undefined) =>
     setExpanded(before => ({...before, [key]: expansion}))

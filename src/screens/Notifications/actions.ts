@@ -24,7 +24,7 @@ export function openSubject(
 export async function mutePost(session: Session, post: Reference) {
   const agreed = await confirm({
     title: t`この投稿の通知をミュートしますか？`,
-    body: t`スレッドのミュートとして保存します。通知のほか、フィードでもこのスレッドが見えなくなります。設定の「ミュート」から解除できます。`,
+    body: t`この投稿へのリアクションや返信を通知しなくなります。投稿はそのまま残りますが、ほかの人の返信はフィードやスレッドにも表示されなくなります。設定の「ミュート」から解除できます。`,
     label: t`ミュート`,
   })
   if (!agreed) return

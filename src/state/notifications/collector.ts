@@ -34,10 +34,13 @@ export class Collector {
   private coverage = new Map<string, Coverage>()
   private goal = dayOf(nowSeconds() - (FIRST_DAYS - 1) * DAY)
   private restored = false
+  private unsaved = false
 
   constructor(private readonly session: Session) {
     this.targets = new Targets(session, notices => this.changed.emit(notices))
     this.withdrawals = new Withdrawals(session.pool, () => this.relays())
+    this.changed.listen(() => (this.unsaved = true))
+    this.progressed.listen(() => (this.unsaved = true))
   }
 
   /** `undefined` until what is stored has been read. */
@@ -75,7 +78,8 @@ export class Collector {
   }
 
   save(): void {
-    if (!this.restored) return
+    if (!this.restored || !this.unsaved) return
+    this.unsaved = false
     const {coverage, targets} = this
     const notices = [...this.notices.values()]
     void saveLedger(this.session.owner, {

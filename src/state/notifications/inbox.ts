@@ -1,7 +1,7 @@
 import debounce from 'lodash.debounce'
 import {AppState} from 'react-native'
 
-import {isDefined} from '#/lib/collections'
+import {isDefined, unique} from '#/lib/collections'
 import {Signal} from '#/lib/signal'
 import {nowSeconds} from '#/lib/time'
 import {CLOCK_TOLERANCE} from '#/nostr/event'
@@ -36,6 +36,7 @@ export type InboxState = {
 const REDRAW_MS = 100
 const SETTLE_MS = 1000
 const CLOCK_MS = 10_000
+const FOLLOWED_ROWS = 200
 const CACHED_ROWS = 80
 const CACHED_FACES = 5
 
@@ -46,6 +47,18 @@ const currentZone = () =>
     .join()
 
 const idsOf = (row: Row) => row.entries.map(({notice}) => notice.id)
+
+/** One request's worth of ids, taken from the rows in turn so that a large group crowds out no other. */
+function newestOfEach(rows: readonly Row[]): string[] {
+  const ids = new Set<string>()
+  for (let depth = 0; depth < IDS_PER_REQUEST; depth++) {
+    for (const {entries} of rows) {
+      const id = entries[depth]?.notice.id
+      if (id && ids.size < IDS_PER_REQUEST) ids.add(id)
+    }
+  }
+  return [...ids].sort()
+}
 
 /** An account's notifications as the drawer shows them: true, unmuted, grouped, and read or not. */
 export class Inbox {
@@ -60,6 +73,7 @@ export class Inbox {
   private zone = currentZone()
   /** Ids read since the drawer was opened; `undefined` while it is closed. */
   private tinted?: Set<string>
+  private onScreen: readonly Row[] = []
   /** Notices that are dated ahead or expire, and so change with the clock alone. */
   private readonly timed = new Set<Notice>()
   private readonly unannounced = new Set<Notice>()
@@ -81,23 +95,24 @@ export class Inbox {
 
   /** Tints and the order of rows last from opening to closing. */
   setOpen(open: boolean): void {
-    const tinted = [...(this.tinted ?? [])]
-    this.tinted = open ? new Set() : undefined
+    this.onScreen = []
     this.digest.holdOrder(open)
     if (open) this.collector.retry()
-    this.review(tinted.map(id => this.collector.notices.get(id)))
-    this.redraw.flush()
+    this.clearTints(open)
   }
 
   /** These rows are on screen. */
   see(rows: readonly Row[]): void {
+    if (this.session.ended.aborted) return
+    this.onScreen = rows
     this.collector.withdrawals.check(rows.flatMap(idsOf))
     this.markRead(rows)
+    this.settle()
   }
 
   markAllRead(): void {
     this.markRead([...this.digest.unreadRows])
-    this.setOpen(!!this.tinted)
+    this.clearTints(!!this.tinted)
   }
 
   /** Those of the notices that are still shown and unread. */
@@ -128,7 +143,10 @@ export class Inbox {
       this.unannounced.add(notice)
       this.place(notice)
     })
-    const clock = setInterval(this.checkClock, CLOCK_MS)
+    const clock = setInterval(() => {
+      this.checkClock()
+      this.askForWithdrawals()
+    }, CLOCK_MS)
     const stopRows = useRows.subscribe(() => {
       if (this.marks.reload()) this.review(collector.notices.values())
     })
@@ -145,6 +163,19 @@ export class Inbox {
       collector.save()
     })
     void collector.start()
+  }
+
+  private clearTints(open: boolean): void {
+    const tinted = [...(this.tinted ?? [])]
+    this.tinted = open ? new Set() : undefined
+    this.review(tinted.map(id => this.collector.notices.get(id)))
+    this.redraw.flush()
+  }
+
+  /** For all that the user can see, in the list or on the bell. Each is asked for again when its answer is stale. */
+  private askForWithdrawals(): void {
+    const rows = [...this.onScreen, ...this.digest.unreadRows]
+    this.collector.withdrawals.check(unique(rows.flatMap(idsOf)))
   }
 
   private isUnread(id: string): boolean {
@@ -222,9 +253,10 @@ export class Inbox {
     () => {
       const {collector, digest} = this
       const rows = digest.days.flatMap(day => day.rows)
-      const newest = rows.slice(0, IDS_PER_REQUEST).flatMap(idsOf)
-      collector.withdrawals.follow(newest.slice(0, IDS_PER_REQUEST))
-      collector.withdrawals.check([...digest.unreadRows].flatMap(idsOf))
+      collector.withdrawals.follow(
+        newestOfEach([...this.onScreen, ...rows.slice(0, FOLLOWED_ROWS)]),
+      )
+      this.askForWithdrawals()
       collector.save()
       const shown = rows
         .slice(0, CACHED_ROWS)

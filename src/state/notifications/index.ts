@@ -8,6 +8,7 @@ import {noticeRule} from '#/nostr/notification'
 
 import {useOwnList} from '../lists'
 import {rootNavigation} from '../navigation'
+import {useHiddenMessages} from '../queries/channels'
 import {type Session, useSession} from '../session'
 import {requireAccount} from '../signIn'
 import {defineRecord} from '../storage/records'
@@ -45,7 +46,9 @@ export function useRunningInbox(): void {
   const followsOnly = useFollowsOnly()
   const {tags} = useOwnList(Kind.Follows)
   const follows = followsOnly ? tags : undefined
+  const isHidden = useHiddenMessages()
   useEffect(() => {
-    if (session.pubkey) inboxOf(session).setRule(noticeRule(mutes, follows))
-  }, [session, mutes, follows])
+    if (session.pubkey)
+      inboxOf(session).setRule(noticeRule(mutes, follows, isHidden))
+  }, [session, mutes, follows, isHidden])
 }

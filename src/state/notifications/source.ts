@@ -167,6 +167,8 @@ export class Source {
       return this.isShortOfGoal()
     })
     if (outcome === 'ended') coverage.since = 0
+    // What it gave earlier may have ended in the middle of a day.
+    if (outcome === 'failed' && coverage.since <= coverage.until) return 'cut'
     return outcome === 'ended' ? 'idle' : outcome
   }
 

@@ -135,6 +135,65 @@ test('older days are fetched only when asked for, and a relay that breaks off le
   await eventually(() => expect(inbox.state.days).toHaveLength(12))
 })
 
+test('a day that a page ended in is marked when the next request is refused', async () => {
+  const start = dayOf(nowSeconds() - 20 * DAY)
+  const likes = [1, 2, 3, 4, 5].map(i =>
+    like(person(`fan ${i}`), nowSeconds() - start - 60 * i),
+  )
+  const {inbox, relay} = await inboxWith(likes, {maxResults: 3})
+  await eventually(() =>
+    expect(inbox.state.relays).toMatchObject([{state: 'idle'}]),
+  )
+  await expectRows(inbox, [{people: 3}])
+  relay.switches.intercept = ([type, id], reply) => {
+    if (type === 'REQ') reply(['CLOSED', id, 'blocked: enough'])
+    return true
+  }
+  inbox.collector.reach(start)
+  await eventually(() =>
+    expect(progressOfDay(inbox.state.relays, start)).toBe('partial'),
+  )
+})
+
+test('a withdrawal comes live for an old row behind a large group, and reading rewrites nothing', async () => {
+  const old = like(ren, 3 * DAY)
+  const crowd = Array.from({length: 401}, (_, i) => like(mio, 0, `e${i}`))
+  const {inbox, relay} = await inboxWith([old, ...crowd])
+  await loadAll(inbox)
+  const isFollowed = filter => filter.since && filter['#e']?.includes(old.id)
+  await eventually(() =>
+    expect(
+      relay.received.some(([, , ...filters]) => filters.some(isFollowed)),
+    ).toBe(true),
+  )
+  relay.seed([ren.sign({kind: 5, tags: [['e', old.id]]})])
+  await expectRows(inbox, [{people: 1}])
+
+  inbox.collector.save()
+  AsyncStorage.setItem.mockClear()
+  inbox.markAllRead()
+  inbox.collector.save()
+  expect(
+    AsyncStorage.setItem.mock.calls.filter(([key]) => key.endsWith('/inbox')),
+  ).toEqual([])
+})
+
+test('marking all as read moves no row of the open drawer', async () => {
+  const noon = dayOf(nowSeconds() - 2 * DAY) + DAY / 2
+  const ago = nowSeconds() - noon
+  const mention = mio.sign({created_at: noon + 60, tags: [['p', me.pubkey]]})
+  const {inbox, relay} = await inboxWith([like(mio, ago), mention])
+  await loadAll(inbox)
+  inbox.setOpen(true)
+  relay.seed([like(ren, ago - 120)])
+  await expectUnread(inbox, 1)
+  inbox.markAllRead()
+  expect(rowsOf(inbox)).toMatchObject([
+    {type: 'mention'},
+    {headcount: 2, fresh: 0},
+  ])
+})
+
 test('the gap is filled after a reconnection without an alert; a live burst is one alert', async () => {
   const {inbox, relay} = await inboxWith([like(sota, 30)])
   const push = createLocalPushService(inbox)

@@ -1,7 +1,10 @@
 import {noteEncode} from 'nostr-tools/nip19'
 
 import {nowSeconds} from '#/lib/time'
+import {readHidden} from '#/nostr/channel'
+import {noticeRule} from '#/nostr/notification'
 import {setMuted} from '#/state/lists'
+import {muteRuleOf} from '#/state/visibility'
 import {cast} from '#sandbox/sample/cast'
 import {
   expectRows,
@@ -181,6 +184,35 @@ test("own actions, events with no target and awards of another's badge are dropp
     like(sota),
   )
   await expectRows(inbox, [{people: 1}])
+})
+
+test("muting my post silences it, and hides neither it nor its counts, unlike muting another's thread", async () => {
+  const under = (who, root) =>
+    sign(who, 1, '返信', [['e', root.id, '', 'root'], toMe])
+  const stay = [post, under(me, post), like(mio)]
+  const go = [under(mio, post), like(yuzu), theirs, under(me, theirs)]
+  const {inbox, session, applyMutes} = await inboxWith(...stay, ...go)
+  await expectRows(inbox, [{}, {}, {}])
+  for (const {id} of [post, theirs])
+    await setMuted(session, {type: 'thread', value: id}, true)
+  await setMuted(session, {type: 'user', value: yuzu.pubkey}, true)
+  applyMutes()
+  await expectRows(inbox, [])
+  expect([...stay, ...go].filter(muteRuleOf(session).hidesEvent)).toEqual(go)
+})
+
+test('what I hid or muted in channels is no notification, and that person still reaches me elsewhere', async () => {
+  const said = [mio, ren, sota].map(who =>
+    sign(who, 42, '部屋で', [['e', theirs.id, '', 'root'], toMe], AT - 1),
+  )
+  const {inbox, session} = await inboxWith(...said, like(ren))
+  const isHidden = readHidden([
+    sign(me, 43, '', [['e', said[0].id]]),
+    sign(me, 44, '', [['p', ren.pubkey]]),
+  ])
+  inbox.setRule(noticeRule(muteRuleOf(session), undefined, isHidden))
+  await expectRows(inbox, [{type: 'reaction'}, {type: 'channel'}])
+  expect(rowsOf(inbox)[1].entries[0].notice.id).toBe(said[2].id)
 })
 
 test('likes on every version of an article are one group', async () => {
