@@ -10,12 +10,14 @@ import {
   unlistAccount,
 } from '#/keys/keyStore'
 import {discardNewKey, discardNewKeyIfListed} from '#/keys/newKey'
+import {createSigner} from '#/keys/signer'
 import {unique} from '#/lib/collections'
 import {createSerialRunner} from '#/lib/serial'
 import {isHex32} from '#/nostr/event'
 import {secretStore} from '#/platform/secretStore'
 
-import {isUnsent, journals} from './lists/journal'
+import {isUnsent} from './lists/journal'
+import {journalOf, openMuteJournal} from './lists/journalStore'
 import {attempt, showSheet, useOverlays} from './overlays'
 import {DEFAULT_RELAYS, relayRecord} from './relays'
 import {openSession, useSessionStore} from './session'
@@ -127,16 +129,22 @@ export const removeAccount = (pubkey: string): Promise<void> =>
   })
 
 /** What exists only on this device, and would go with the account. */
-export function countUnsent(
+export async function countUnsent(
   owner: string,
-): Record<'posts' | 'drafts' | 'lists', number> {
-  const keys = Object.keys(useRows.getState())
-  const count = (table: string) =>
-    keys.filter(key => key.startsWith(`${owner}/${table}/`)).length
+): Promise<Record<'posts' | 'drafts' | 'lists', number>> {
+  await openMuteJournal(createSigner(owner))
+  const idsIn = (table: string) => {
+    const prefix = `${owner}/${table}/`
+    return Object.keys(useRows.getState())
+      .filter(key => key.startsWith(prefix))
+      .map(key => key.slice(prefix.length))
+  }
   return {
-    posts: count('pending') + count('unsent'),
-    drafts: count('draft'),
-    lists: journals.all(owner).filter(isUnsent).length,
+    posts: idsIn('pending').length + idsIn('unsent').length,
+    drafts: idsIn('draft').length,
+    lists: idsIn('listEdits').filter(kind =>
+      isUnsent(journalOf(owner, Number(kind))),
+    ).length,
   }
 }
 

@@ -25,7 +25,7 @@ import {copyAccountSecret} from './secretAccess'
 const openBackup = (pubkey: string) => go('KeyShow', {code: personCode(pubkey)})
 
 async function askToRemove({pubkey, hasSecret}: Account, name: string) {
-  const {posts, drafts, lists} = countUnsent(pubkey)
+  const {posts, drafts, lists} = await countUnsent(pubkey)
   const actions: PromptAction<'backup' | 'remove'>[] = [
     {id: 'remove', label: t`削除`, look: 'destructive'},
   ]

@@ -9,6 +9,7 @@ import {beginNewKey, checkBackup, findNewKey, readNewKey} from '#/keys/newKey'
 import {parseSecret} from '#/keys/parseSecret'
 import {SecureWriteError} from '#/keys/writeChecked'
 import {followEdit} from '#/nostr/listEdit'
+import {muteEdit} from '#/nostr/mutes'
 import {person} from '#sandbox/person'
 import {eventually, startRelay, startSession} from '#test/world'
 
@@ -22,7 +23,8 @@ import {
 } from '../accounts'
 import {createAccount} from '../createAccount'
 import {describeError} from '../errors'
-import {changeJournal, withEdits} from '../lists/journal'
+import {withEdits} from '../lists/journal'
+import {changeJournal, forgetOpenedJournals} from '../lists/journalStore'
 import {showToast, useOverlays} from '../overlays'
 import {pendingTable, publish} from '../publish'
 import {chosenRelays} from '../relays'
@@ -141,11 +143,15 @@ test('removal counts what is unsent, and nothing in flight writes it back', asyn
   const {event, delivered} = await publish(old, note('届かない'))
   await drafts.put(aoi.pubkey, 'one', 'sealed')
   old.cache.remember('lists', 'feed', [event.id])
-  expect(countUnsent(aoi.pubkey)).toEqual({posts: 1, drafts: 1, lists: 0})
+  expect(await countUnsent(aoi.pubkey)).toEqual({posts: 1, drafts: 1, lists: 0})
   await changeJournal(aoi.pubkey, 3, journal =>
     withEdits(journal, [followEdit(beni.pubkey, true)]),
   )
-  expect(countUnsent(aoi.pubkey).lists).toBe(1)
+  await changeJournal(aoi.pubkey, 10000, journal =>
+    withEdits(journal, [muteEdit({type: 'word', value: '納豆'}, true)]),
+  )
+  forgetOpenedJournals()
+  expect((await countUnsent(aoi.pubkey)).lists).toBe(2)
 
   await removeAccount(aoi.pubkey)
   await delivered
