@@ -24,7 +24,7 @@ import {
 import {addressOf, type NostrEvent, stampAfter} from '#/nostr/event'
 
 import {describeError} from '../errors'
-import {confirmOverwrite, fetchNewest} from '../newest'
+import {assertAnswered, confirmOverwrite, fetchNewest} from '../newest'
 import {pendingTable, publish, signForSending, writeRelays} from '../publish'
 import {describeRefusal} from '../refusals'
 import {assertNoSecret} from '../secretGuard'
@@ -115,8 +115,7 @@ export class Desk {
     const {event: previous, answered} = origin.address
       ? await fetchDraft(session, origin.address)
       : {}
-    if (answered === 'none')
-      throw new UserError(t`リレーから応答がありません。`)
+    assertAnswered(answered)
     const diverged =
       !!previous &&
       holdsArticle(previous) &&
@@ -155,7 +154,13 @@ export class Desk {
     const {fields} = this
     const manuscript = this.preview()
     const address = articleAddressOf(manuscript)
-    const {event: published} = await fetchNewest(session, address, 'article')
+    const {event: published, answered} = await fetchNewest(
+      session,
+      address,
+      'article',
+    )
+    // Only a text that has never left this device is sure to replace nothing.
+    if (this.isUpdate || this.row.address) assertAnswered(answered)
     const isStale = published && published.created_at > manuscript.created_at
     if (isStale && !(await confirmOverwrite())) return undefined
     const earlier = pendingTable

@@ -4,6 +4,7 @@ import * as nip44 from 'nostr-tools/nip44'
 
 import {nowSeconds} from '#/lib/time'
 import {referenceOf} from '#/nostr/event'
+import {publishVersion} from '#/state/newest'
 import {useOnline} from '#/state/online'
 import {useOverlays} from '#/state/overlays'
 import {pendingTable} from '#/state/publish'
@@ -290,6 +291,18 @@ describe('an update', () => {
     const result = desk.publish()
     await eventually(() => useOverlays.getState().sheet.onDismiss())
     expect(await result).toBeUndefined()
+    expect([relay.published, onDevice()]).toEqual([[], ['こちら']])
+  })
+
+  test('waits while no relay says which version it holds', async () => {
+    const {session, relay} = await start([old])
+    const desk = await write(session, 'こちら', target)
+    relay.seed([version('あちら', old.created_at + 1)])
+    relay.switches.intercept = refuseReading
+    await expect(desk.publish()).rejects.toThrow(/応答がありません/)
+    await expect(publishVersion(session, old, () => old)).rejects.toThrow(
+      /応答がありません/,
+    )
     expect([relay.published, onDevice()]).toEqual([[], ['こちら']])
   })
 
