@@ -1,11 +1,6 @@
-import {NavigationContext} from '@react-navigation/native'
 import type {FlashListRef} from '@shopify/flash-list'
-import {type RefObject, use, useEffect, useRef} from 'react'
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  Platform,
-} from 'react-native'
+import {type RefObject, useRef} from 'react'
+import type {NativeScrollEvent, NativeSyntheticEvent} from 'react-native'
 
 import type {Position} from '#/state/reading'
 
@@ -47,43 +42,29 @@ export async function scrollToPosition<Item>(
   }
 }
 
-/** Starts the list at `startAt`, reports where it is, and keeps it there while another screen is on top. */
+/** Starts the list at `startAt`, and reports where it is. */
 export function usePosition<Item>(
   list: List<Item>,
   startAt: Position | undefined,
   onMove: ((position: Position | undefined) => void) | undefined,
 ) {
-  const navigation = use(NavigationContext)
-  const last = useRef(startAt)
   const restoring = useRef(false)
 
   async function restore() {
-    const position = last.current
     const count = list.current?.props.data?.length
-    if (!position || !count) return
+    if (!startAt || !count) return
     restoring.current = true
     // Comments may not have arrived yet, and an edit may have shortened the article.
     await scrollToPosition(
       list,
-      position.index < count ? position : {index: count - 1, offset: 0},
+      startAt.index < count ? startAt : {index: count - 1, offset: 0},
     )
     restoring.current = false
   }
 
-  // A browser lays out no screen beneath the top one, so the list loses its heights.
-  useEffect(() =>
-    Platform.OS === 'web'
-      ? navigation?.addListener('focus', () => {
-          restoring.current = !!last.current
-          requestAnimationFrame(() => void restore())
-        })
-      : undefined,
-  )
-
   function onScroll({nativeEvent}: NativeSyntheticEvent<NativeScrollEvent>) {
-    if (restoring.current || navigation?.isFocused() === false) return
-    last.current = positionAt(list, nativeEvent.contentOffset.y)
-    onMove?.(last.current)
+    if (!restoring.current)
+      onMove?.(positionAt(list, nativeEvent.contentOffset.y))
   }
 
   return {restore, onScroll}
