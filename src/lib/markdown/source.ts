@@ -6,7 +6,7 @@ export const cleanLines = (body: string): string[] =>
     .map(line => line.trimEnd())
 
 const PIECE_LINES = 200
-const PIECE_LENGTH = 6000
+export const PIECE_LENGTH = 6000
 
 /** Cuts very long text, between lines where it can, into pieces that a list can virtualise. */
 export function cutIntoPieces(text: string): string[] {

@@ -9,6 +9,7 @@ import tokensToAST, {
   type SyntaxNode,
 } from 'react-native-markdown-display/src/lib/util/tokensToAST'
 
+import {boundQuotes} from './quoteBound'
 import {cleanLines} from './source'
 import {lineAt, tableRule} from './tableRule'
 
@@ -26,6 +27,12 @@ function endOfComment(state: {src: string}, start: number): number | undefined {
     searches.set(state, last)
   }
   return last.found < 0 ? undefined : last.found + 3
+}
+
+function pushParagraph(state: StateBlock, text: string): void {
+  state.push('paragraph_open', 'p', 1)
+  state.push('inline', '', 0).content = text
+  state.push('paragraph_close', 'p', -1)
 }
 
 /** A comment that begins a line hides whole blocks, tables included. */
@@ -46,12 +53,19 @@ function blockComment(
   let last = start
   while (lineEnd(last) < close) last++
   const rest = state.src.slice(close, lineEnd(last)).trim()
-  if (rest) {
-    state.push('paragraph_open', 'p', 1)
-    state.push('inline', '', 0).content = rest
-    state.push('paragraph_close', 'p', -1)
-  }
+  if (rest) pushParagraph(state, rest)
   state.line = last + 1
+  return true
+}
+
+/** A list takes two levels and a quote one. At 100, markdown-it drops the rest of the text. */
+const DEEPEST_BLOCK = 64
+
+/** Shows a line that is nested too deeply as it was typed. */
+function deepLine(state: StateBlock, line: number): boolean {
+  if (state.level < DEEPEST_BLOCK) return false
+  pushParagraph(state, lineAt(state, line))
+  state.line = line + 1
   return true
 }
 
@@ -90,6 +104,10 @@ markdown.block.ruler.before('lheading', 'comment', blockComment, {
 })
 markdown.block.ruler.before('lheading', 'lazy_table', tableRule, {
   alt: ['paragraph', 'reference'],
+})
+markdown.block.ruler.before('blockquote', 'deep_line', deepLine)
+markdown.block.ruler.before('blockquote', 'bound_quotes', boundQuotes, {
+  alt: ['blockquote'],
 })
 markdown.inline.ruler.before('autolink', 'html', inlineHtml)
 markdown.inline.ruler.after('text', 'bare_url', bareUrl)

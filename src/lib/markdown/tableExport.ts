@@ -18,7 +18,10 @@ const FORMULA = /^\s*[=+\-@＝＋－−＠]/
 const SIGNED_NUMBER = /^[+-][¥$]?(\d[\d,]*(\.\d*)?|\.\d+)(e[+-]?\d+)?%?$/i
 
 function spreadsheetCell(text: string): string {
-  const narrow = text.normalize('NFKC').replace(/^−/, '-')
+  // Only full-width forms are narrowed: NFKC would also make -10² into -102.
+  const narrow = text
+    .replace(/[！-～￥]/g, char => char.normalize('NFKC'))
+    .replace(/^−/, '-')
   if (SIGNED_NUMBER.test(narrow)) return narrow
   // Sheets that ignore quoting would start a new cell after a tab or a line break.
   const safe = text

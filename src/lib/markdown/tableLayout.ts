@@ -28,19 +28,29 @@ const LONGEST_NUMBER = 40
 const SLACK = {share: 1.03, points: 3}
 /** A pinned column leaves at least 60% of the room to the others. */
 const MOST_PINNED = 0.4
+/** A wrapped column leaves part of the next in view, or the table would seem to end with it. */
+const MOST_IN_VIEW = 0.7
 
-const NUMBER =
-  /^[約+\-−±▲△¥￥$€£]{0,3}\s?[\d０-９][\d０-９,.，．:/\-–~〜～年月日時分万億 ]*[^\s\d]{0,4}$/
+/** Digits, with no more between, before or after them than a sign, a unit or a separator. */
+const NUMBER = /^\D{0,4}\d+(\D{1,4}\d+)*\D{0,5}$/
+/** Hiragana make it a phrase, as in 「3つの理由と5つの例」. */
+const HIRAGANA = /[ぁ-ゖ]/
 
 /** A figure with its sign and unit, a date or a range. */
 export const isNumber = (text: string): boolean =>
-  text.length <= 64 && NUMBER.test(text)
+  text.length <= 64 &&
+  !HIRAGANA.test(text) &&
+  NUMBER.test(text.replace(/[０-９]/g, '0'))
 
 const sum = (values: readonly number[]) => values.reduce((a, b) => a + b, 0)
 
+const neverWraps = ({line, isNumber}: CellSize) =>
+  line <= (isNumber ? LONGEST_NUMBER : SHORT)
+
 /** The narrowest that this cell reads well. */
-function narrowest({line, word, isNumber}: CellSize): number {
-  if (line <= (isNumber ? LONGEST_NUMBER : SHORT)) return line
+function narrowest(cell: CellSize): number {
+  const {line, word} = cell
+  if (neverWraps(cell)) return line
   const wrapped = line > SHORT * 5 ? PROSE : SHORT
   return Math.max(wrapped, Math.min(word, COMFORTABLE))
 }
@@ -95,19 +105,25 @@ export function layOutTable(
     return fitted(widen(least, wanted, available - sum(least)))
   }
 
-  const within = (column: number, limit: number) =>
+  const firm = widest(cell => (neverWraps(cell) ? cell.line : SHORT))
+  // Text that can wrap is no wider than the `view` there is of it, so that a line is read without scrolling.
+  const within = (column: number, view: number, wanted: number) =>
     Math.max(
-      least[column] ?? 0,
-      Math.min(natural[column] ?? 0, points(COMFORTABLE), limit),
+      firm[column] ?? 0,
+      Math.min(least[column] ?? 0, view),
+      Math.min(natural[column] ?? 0, points(COMFORTABLE), wanted),
     )
   const pinLimit = Math.floor(available * MOST_PINNED)
-  const pinsFirstColumn = least.length > 1 && (least[0] ?? 0) <= pinLimit
-  const pinned = pinsFirstColumn ? within(0, pinLimit) : 0
-  // A wrapped column is no wider than what can be seen of it at once.
+  const pins = least.length > 1 && (least[0] ?? 0) <= pinLimit
+  const pinned = pins ? within(0, pinLimit, pinLimit) : 0
+  const view = available - pinned
   const widths = least.map((_, column) =>
-    column === 0 && pinsFirstColumn
+    column === 0 && pins
       ? pinned
-      : within(column, available - pinned),
+      : within(column, view, Math.floor(view * MOST_IN_VIEW)),
   )
-  return {widths, width: sum(widths), overflows: true, pinsFirstColumn}
+  const width = sum(widths)
+  return width > available
+    ? {widths, width, overflows: true, pinsFirstColumn: pins}
+    : fitted(widths)
 }

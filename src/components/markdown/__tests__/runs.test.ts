@@ -4,6 +4,7 @@ import {eventCode} from '#/nostr/codes'
 import {cast} from '#sandbox/sample/cast'
 
 import {findHeading, plainText, readParts} from '../runs'
+import {readRows} from '../table/cells'
 
 const scope = {env: {}, tags: [['emoji', 'niko', 'https://example.com/n.png']]}
 const partsOf = (source, cards = true) => readParts(source, scope, {cards})
@@ -91,5 +92,13 @@ test('a heading link finds its heading', () => {
   ]
   expect(links.map(link => findHeading(headings, link))).toEqual([
     0, 1, 2, -1, -1,
+  ])
+})
+
+test('an enormous cell is one run of its text', () => {
+  const text = '#a ![](https://example.com/a.png)'.repeat(2000)
+  const table = {alignments: [undefined], lines: [text], delimiter: '|-|'}
+  expect(readRows(table, scope)[0][0].parts).toEqual([
+    {type: 'text', runs: [{segment: {type: 'text', text}}]},
   ])
 })

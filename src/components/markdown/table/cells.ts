@@ -1,3 +1,4 @@
+import {PIECE_LENGTH} from '#/lib/markdown/source'
 import {type CellSize, isNumber} from '#/lib/markdown/tableLayout'
 import {cellsOf, type TableSource} from '#/lib/markdown/tableRule'
 import {
@@ -34,7 +35,11 @@ function measureRuns(runs: readonly Run[], isHeader: boolean, size: CellSize) {
 }
 
 function readCell(source: string, scope: Scope, isHeader: boolean): Cell {
-  const parts = readParts(source, scope, {cards: false})
+  // A cell cannot be drawn in pieces, and its thousands of links or pictures would be a view each.
+  const parts: Part[] =
+    source.length > PIECE_LENGTH
+      ? [{type: 'text', runs: [{segment: {type: 'text', text: source}}]}]
+      : readParts(source, scope, {cards: false})
   const text = plainText(parts)
   const cell = {
     parts,

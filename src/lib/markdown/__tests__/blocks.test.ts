@@ -116,6 +116,26 @@ describe('limits', () => {
     },
   )
 
+  test.each(['> |a|\n> |-|\nb\n', '> # a\nb\n'])(
+    'quotes like %j are not read again and again',
+    unit => {
+      const blocks = blocksOf(unit.repeat(10_000))
+      expect(blocks.filter(block => block.source === 'b')).toHaveLength(10_000)
+    },
+  )
+
+  test('a line without > continues its quote, however many do', () => {
+    const blocks = blocksOf('> a\nb\n\n'.repeat(100))
+    expect(blocks.map(block => block.source)).toEqual(Array(100).fill('a\nb'))
+  })
+
+  test.each(['- ', '> ', '> 1. '])('no depth of %j loses text', unit => {
+    expect(blocksOf(`${unit.repeat(120)}底\n\n後`)).toMatchObject([
+      {source: expect.stringMatching(/底$/)},
+      {source: '後', frames: []},
+    ])
+  })
+
   test('cutting long text loses nothing and splits no character', async () => {
     const run = fc.tuple(fc.constantFrom('a', '\n', '𠮷', 'あ\n'), fc.nat(7000))
     await fc.assert(
@@ -162,6 +182,8 @@ describe('copying', () => {
     ['-5', '-5'],
     ['-1,200.5', '-1,200.5'],
     ['−３%', '-3%'],
+    ['-10²', "'-10²"],
+    ['-①', "'-①"],
     ['-', '-'],
     ['a\t=1', 'a =1'],
     ['a\n=1', `"a\n'=1"`],

@@ -24,11 +24,26 @@ test('figures are told from prose', () => {
   const figures = [
     '1,234,567,890,123円',
     '-0.5%',
+    '1,000円〜2,000円',
+    '¥10,000 - ¥20,000',
+    '1兆2,345億6,789万円',
+    '１，２３４，５６７円（税込）',
+    'USD 1,234,567.89',
+    '2027-01-06T10:30:00Z',
+    '2027年1月6日（水）12:00',
     '¥1,000',
     '2027年1月6日 12:00',
   ]
   expect(figures.filter(isNumber)).toEqual(figures)
-  expect(['3つの理由があります', '豆', ''].filter(isNumber)).toEqual([])
+  expect(
+    [
+      '3つの理由があります',
+      '1に体力、2に気力',
+      'Version 2 of the guide',
+      '豆',
+      '',
+    ].filter(isNumber),
+  ).toEqual([])
 })
 
 test('a narrow table fills the room', () => {
@@ -55,6 +70,26 @@ test('ten columns of prose stay readable, and scroll', () => {
     expect(ems(width, 14)).toBeGreaterThanOrEqual(11)
 })
 
+test.each([[[36, 36]], [[2, 36, 36]]])(
+  'prose in columns of %j ems leaves the next column in view',
+  lines => {
+    const {widths, width, overflows} = layOutTable(
+      [lines.map(line => cell(line))],
+      15.75,
+      286,
+    )
+    expect(overflows).toBe(true)
+    expect(286 - (width - widths.at(-1))).toBeGreaterThan(3 * CELL_PADDING)
+  },
+)
+
+test('a long identifier wraps within what the pinned column leaves', () => {
+  const code = {line: 30, word: 20, isNumber: false}
+  const {widths} = layOutTable([[cell(2), code, cell(2)]], 15.75, 286)
+  expect(widths[0] + widths[1]).toBe(286)
+  expect(layOutTable([[cell(2), code]], 15.75, 286).overflows).toBe(false)
+})
+
 test('a larger font scale widens the columns, and unpins one that takes too much', () => {
   const rows = [Array(6).fill(cell(6))]
   const [usual, large] = [14, 28].map(size => layOutTable(rows, size, 356))
@@ -65,7 +100,7 @@ test('a larger font scale widens the columns, and unpins one that takes too much
 test('any table fills its room, keeps short text and figures whole, and pins at most 40%', async () => {
   const anyCell = fc.record({
     line: fc.nat(40),
-    word: fc.constant(0),
+    word: fc.nat(20),
     isNumber: fc.boolean(),
   })
   const anyRows = fc.integer({min: 1, max: 12}).chain(length =>
