@@ -9,6 +9,8 @@ import {makeMutable} from 'react-native-reanimated'
 
 import {nowSeconds} from '#/lib/time'
 import {rootNavigation} from '#/state/navigation'
+import {inboxOf} from '#/state/notifications/inbox'
+import {useSessionStore} from '#/state/session'
 import {cast} from '#sandbox/sample/cast'
 import {renderApp} from '#test/renderApp'
 import {startRelay} from '#test/world'
@@ -83,4 +85,26 @@ test('the drawer has its content while it is dragged in, and none after it is le
   await waitFor(() => expect(panel()).not.toBeNull())
   await act(async () => mockProgress.set(0))
   await waitFor(() => expect(panel()).toBeNull())
+})
+
+test('a row on screen is read while reactions keep arriving', async () => {
+  const post = hinata.sign({content: '新作のプリン'})
+  const tags = [
+    ['e', post.id],
+    ['p', hinata.pubkey],
+  ]
+  const relay = await startRelay({}, [post])
+  await renderApp({relays: [relay], people: [hinata]})
+  let sent = 0
+  const stream = setInterval(
+    () => relay.seed([mio.sign({kind: 7, content: `e${sent++}`, tags})]),
+    150,
+  )
+  try {
+    await fireEvent.press(await screen.findByLabelText('通知、未読1件'))
+    const inbox = inboxOf(useSessionStore.getState().session)
+    await waitFor(() => expect(inbox.state.tinted).toBe(true))
+  } finally {
+    clearInterval(stream)
+  }
 })
