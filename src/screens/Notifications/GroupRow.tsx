@@ -46,6 +46,7 @@ export const GroupRow = memo(function GroupRow({
   const query = useEvent(post, purposeOfKind(parseAddress(post) ?? {}))
   const count = row.headcount
   const people = latestPeople(row, Math.max(faces, NAMED))
+  const rest = count - faces
   const open = () => openSubject(post, query.event)
   return (
     <RowFrame row={row} continued={!!expansion} onPress={open}>
@@ -55,14 +56,14 @@ export const GroupRow = memo(function GroupRow({
         ))}
         <Touchable
           testID="notification-expand"
-          aria-label={t`${count}人の一覧`}
+          aria-label={rest > 0 ? t`${count}人の一覧（+${rest}）` : t`${count}人の一覧`}
           aria-expanded={!!expansion}
           feedback="fade"
           onPress={() => onExpand(key, expansion ? undefined : {})}
           style={styles.expand}>
-          {count > faces && (
+          {rest > 0 && (
             <Text bold color="secondary" numberOfLines={1}>
-              +{count - faces}
+              +{rest}
             </Text>
           )}
           <Icon
