@@ -56,7 +56,9 @@ export const GroupRow = memo(function GroupRow({
         ))}
         <Touchable
           testID="notification-expand"
-          aria-label={rest > 0 ? t`${count}人の一覧（+${rest}）` : t`${count}人の一覧`}
+          aria-label={
+            rest > 0 ? t`${count}人の一覧（+${rest}）` : t`${count}人の一覧`
+          }
           aria-expanded={!!expansion}
           feedback="fade"
           onPress={() => onExpand(key, expansion ? undefined : {})}
