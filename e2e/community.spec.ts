@@ -129,13 +129,13 @@ test('the send box waits for the IME, and loses nothing when sending fails', asy
   for (const relay of site.relays) relay.switches.refuse = 'blocked: no'
   await box.fill('消えないで')
   await box.press('Enter')
-  await expect(shown(page, 'chat-unsent')).toContainText(/未送信.*消えないで/)
+  await expect(shown(page, 'pending-post')).toContainText(/未送信.*消えないで/)
   await page.reload()
-  await expect(shown(page, 'chat-unsent')).toContainText('消えないで')
+  await expect(shown(page, 'pending-post')).toContainText('消えないで')
   for (const relay of site.relays) relay.switches.refuse = undefined
-  await button(page, '再送信').click()
+  await shown(page, 'pending-post').getByText('再試行').click()
   await expect(shown(page, 'chat-message')).toHaveCount(2)
-  await expect(shown(page, 'chat-unsent')).toHaveCount(0)
+  await expect(shown(page, 'pending-post')).toHaveCount(0)
 })
 
 test('live events are listed by state; a tap plays the stream, and two accounts chat', async ({

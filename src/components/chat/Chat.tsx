@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import type {FlashListRef} from '@shopify/flash-list'
 import {type ReactNode, useRef} from 'react'
-import {View} from 'react-native'
+import {ScrollView, View} from 'react-native'
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller'
 import {useSafeAreaInsets} from 'react-native-safe-area-context'
 
@@ -19,9 +19,9 @@ import {promptSignIn} from '#/state/signIn'
 import {HAIRLINE, space, themed} from '#/theme'
 
 import {Button} from '../Button'
-import {MessageList} from './MessageList'
+import {PendingPosts} from '../post/PendingPosts'
+import {MessageList, PAGE_SIZE} from './MessageList'
 import {SendBox} from './SendBox'
-import {Unsent} from './Unsent'
 
 type Props = {
   /** The channel's or the broadcast's own event. */
@@ -47,7 +47,7 @@ export function Chat({room, filter, holds, address, children}: Props) {
     filters: [filter],
     purpose,
     arrivals: 'show',
-    pageSize: 50,
+    pageSize: PAGE_SIZE,
     cacheAs: `chat ${JSON.stringify(filter)}`,
   })
   const messages = timeline.events.filter(holds).reverse()
@@ -71,7 +71,9 @@ export function Chat({room, filter, holds, address, children}: Props) {
       style={styles.fill}>
       <View style={styles.above}>{children}</View>
       <MessageList list={list} timeline={timeline} messages={messages} />
-      <Unsent holds={holds} />
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.unsent}>
+        <PendingPosts only={holds} />
+      </ScrollView>
       <View style={[styles.bar, {paddingBottom: bottom + space.sm}]}>
         {session.pubkey ? (
           <SendBox onSend={send} />
@@ -90,6 +92,7 @@ export function Chat({room, filter, holds, address, children}: Props) {
 const useStyles = themed(colors => ({
   fill: {flex: 1},
   above: {flexShrink: 1, overflow: 'hidden'},
+  unsent: {flexGrow: 0, maxHeight: '40%'},
   bar: {
     paddingTop: space.sm,
     paddingHorizontal: space.md,

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import {FlashList, type FlashListRef} from '@shopify/flash-list'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
-import {type RefObject, useRef} from 'react'
+import {type RefObject, useEffect, useRef} from 'react'
 import {ScrollView, StyleSheet, View} from 'react-native'
 
 import type {NostrEvent} from '#/nostr/event'
@@ -27,6 +27,8 @@ const FOLLOW_THE_END = {
 }
 
 const NEAR_END = 80
+export const PAGE_SIZE = 50
+const MOST_UNASKED_PAGES = 3
 
 function Earlier({timeline}: Pick<Props, 'timeline'>) {
   const busy = timeline.phase !== 'idle'
@@ -62,6 +64,14 @@ function NoMessages({timeline}: Pick<Props, 'timeline'>) {
 
 export function MessageList({timeline, messages, list}: Props) {
   const atEnd = useRef(true)
+  // Only an empty page proves that a short room has nothing earlier, so it is asked for at once.
+  const {phase, hasMore, loadOlder} = timeline
+  const isShort = timeline.events.length < PAGE_SIZE
+  const unasked = useRef(MOST_UNASKED_PAGES)
+  useEffect(() => {
+    if (phase === 'idle' && hasMore && isShort && unasked.current-- > 0)
+      void loadOlder()
+  }, [phase, hasMore, isShort, loadOlder])
   // The keyboard or a growing send box must not cover the newest message.
   function keepEndInView() {
     if (atEnd.current) list.current?.scrollToEnd({animated: false})
