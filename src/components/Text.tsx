@@ -64,9 +64,10 @@ export function Span({bold, color, style, ...props}: TextProps & Look) {
   )
 }
 
-/** A link inside a `Text`. */
+/** A link inside a `Text`. It is underlined, as not everyone can tell it by its colour. */
 export function TextLink({
   onPress,
+  style,
   ...props
 }: Omit<TextProps, 'onPress'> & Look & {onPress(): void}) {
   return (
@@ -75,6 +76,7 @@ export function TextLink({
       role="link"
       {...props}
       {...activateByKeyboard(onPress)}
+      style={[{textDecorationLine: 'underline'}, style]}
       onPress={event => {
         event.stopPropagation()
         onPress()

@@ -8,6 +8,13 @@ export function formatDate(time: number, now: number): string {
   return format(time * 1000, sameYear ? t`M月d日` : t`y年M月d日`)
 }
 
+/** 1月4日(月). */
+export function formatDay(time: number, now: number): string {
+  const date = formatDate(time, now)
+  const weekday = t`日月火水木金土`.charAt(new Date(time * 1000).getDay())
+  return t`${date}(${weekday})`
+}
+
 export const formatDateTime = (time: number): string =>
   format(time * 1000, t`y年M月d日 H:mm`)
 

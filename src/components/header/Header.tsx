@@ -46,7 +46,7 @@ export function Header({title, leading, actions}: HeaderProps) {
         role="heading"
         bold
         size={18}
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}>
         {title}
       </Text>

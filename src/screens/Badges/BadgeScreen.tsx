@@ -59,7 +59,7 @@ function HolderRow({holder, isIssuer}: {holder: Holder; isIssuer: boolean}) {
         <Button
           size="small"
           look="plain"
-          label={t`取り消し`}
+          label={t`取り消す`}
           description={t`${label}さんへの授与を取り消す`}
           onPress={() => attempt(revoke)}
         />

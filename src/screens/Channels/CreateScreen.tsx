@@ -50,7 +50,7 @@ export function CreateScreen() {
   })
   return (
     <FormScreen
-      title={t`新しいチャンネル`}
+      title={t`チャンネルを作成`}
       label={t`作成`}
       action={create}
       disabled={uploading}

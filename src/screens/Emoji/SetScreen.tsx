@@ -87,6 +87,7 @@ function SetDetail({set}: {set: EmojiSet}) {
         <FollowedUsers address={address} />
       ) : (
         <FlashList
+          tabIndex={0}
           data={set.emoji}
           keyExtractor={emoji => emoji.shortcode}
           renderItem={({item}) => <EmojiRow emoji={item} />}

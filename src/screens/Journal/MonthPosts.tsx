@@ -7,7 +7,7 @@ import {Callout} from '#/components/Callout'
 import {PostRow} from '#/components/post/PostRow'
 import {Text} from '#/components/Text'
 import {TimelineList} from '#/components/TimelineList'
-import {formatDate} from '#/locale/dates'
+import {formatDay} from '#/locale/dates'
 import {journalFilter, journalRows, type Month} from '#/nostr/journal'
 import {useTimeline} from '#/state/queries/timeline'
 import {space, themed} from '#/theme'
@@ -15,11 +15,12 @@ import {space, themed} from '#/theme'
 function DayHeading({day, count}: {day: number; count: number}) {
   const styles = useStyles()
   // The month's bar has the year.
-  const date = formatDate(day, day)
-  const weekday = t`日月火水木金土`.charAt(new Date(day * 1000).getDay())
+  const date = formatDay(day, day)
   return (
     <View testID="journal-day" style={styles.day}>
-      <Text role="heading" aria-level={2} bold>{t`${date}(${weekday})`}</Text>
+      <Text role="heading" aria-level={2} bold>
+        {date}
+      </Text>
       <Text color="secondary">{t`${count}件`}</Text>
     </View>
   )

@@ -95,7 +95,12 @@ export function Stream({live, state}: {live: LiveEvent; state: LiveState}) {
           <Icon icon={Radio} size={120} color="divider" />
         </View>
         {!!live.image && !warned && (
-          <Image source={live.image} alt="" style={StyleSheet.absoluteFill} />
+          <Image
+            source={live.image}
+            alt=""
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
         )}
         {url ? (
           <Button

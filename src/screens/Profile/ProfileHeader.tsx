@@ -110,6 +110,7 @@ export function ProfileHeader({pubkey}: {pubkey: string}) {
   const showsAbout =
     isMine || !(mutes.hidesUser(pubkey) || mutes.hidesText(about))
   const count = follows.length.toLocaleString('ja')
+  const shortCode = shortPersonCode(pubkey)
   return (
     <View testID="profile-header">
       <Image source={banner} accessibilityLabel="" style={styles.banner} />
@@ -150,8 +151,8 @@ export function ProfileHeader({pubkey}: {pubkey: string}) {
           />
           <Fact
             icon={Copy}
-            text={shortPersonCode(pubkey)}
-            description={t`公開鍵をコピー`}
+            text={shortCode}
+            description={t`公開鍵 ${shortCode} をコピー`}
             onPress={() => copy(personCode(pubkey))}
           />
           {!!website && (

@@ -1,6 +1,7 @@
 import {t} from '@lingui/core/macro'
 import {FlashList} from '@shopify/flash-list'
 import Package from 'lucide-react-native/icons/package'
+import {View} from 'react-native'
 
 import {Row} from '#/components/Row'
 import {Screen, ScrollBody} from '#/components/Screen'
@@ -14,7 +15,9 @@ export function TermsScreen() {
   return (
     <Screen title={t`利用規約`}>
       <ScrollBody padded>
-        <Terms />
+        <View tabIndex={0}>
+          <Terms />
+        </View>
       </ScrollBody>
     </Screen>
   )
@@ -29,9 +32,11 @@ const showLicence = (name: string, text = '') =>
         <Text role="heading" bold size={18}>
           {name}
         </Text>
-        <Text selectable size={12} leading="post">
-          {text}
-        </Text>
+        <View tabIndex={0}>
+          <Text selectable size={12} leading="post">
+            {text}
+          </Text>
+        </View>
       </>
     ),
   })

@@ -137,6 +137,7 @@ export function MutesScreen() {
       </View>
       <FlashList
         key={type}
+        tabIndex={0}
         data={[...values].reverse()}
         keyExtractor={value => value}
         renderItem={({item}) => <MuteRow type={type} value={item} />}

@@ -2,6 +2,7 @@ import {t} from '@lingui/core/macro'
 import {useEffect, useRef, useState} from 'react'
 import {
   Animated,
+  type GestureResponderEvent,
   Modal,
   Platform,
   Pressable,
@@ -22,6 +23,8 @@ import {COLUMN, radius, space, themed} from '#/theme'
 
 import {SheetContent} from './SheetContent'
 import {ToastHost} from './ToastHost'
+
+const PULL_TO_CLOSE = 60
 
 /** The one bottom sheet, which menus, prompts and pickers share. */
 export function SheetHost() {
@@ -71,10 +74,14 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
       useNativeDriver: Platform.OS !== 'web',
     }).start()
   }, [progress])
-  const translateY = progress.interpolate({
-    inputRange: [0, 1],
-    outputRange: [48, 0],
-  })
+  const [pulled] = useState(() => new Animated.Value(0))
+  const grabbedAt = useRef(0)
+  const distance = ({nativeEvent}: GestureResponderEvent) =>
+    Math.max(0, nativeEvent.pageY - grabbedAt.current)
+  const translateY = Animated.add(
+    progress.interpolate({inputRange: [0, 1], outputRange: [48, 0]}),
+    pulled,
+  )
   const tall = sheet.type === 'custom' && sheet.tall
   const content = <SheetContent sheet={sheet} close={close} />
   return (
@@ -98,7 +105,20 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
           tall && styles.tall,
           {paddingBottom: bottom, transform: [{translateY}]},
         ]}>
-        <View style={styles.grip} />
+        <View
+          testID="sheet-grip"
+          hitSlop={{bottom: space.md}}
+          onStartShouldSetResponder={() => true}
+          onResponderGrant={({nativeEvent}) => {
+            grabbedAt.current = nativeEvent.pageY
+          }}
+          onResponderMove={event => pulled.setValue(distance(event))}
+          onResponderRelease={event =>
+            distance(event) > PULL_TO_CLOSE ? close() : pulled.setValue(0)
+          }
+          onResponderTerminate={() => pulled.setValue(0)}>
+          <View style={styles.grip} />
+        </View>
         {tall ? (
           content
         ) : (
