@@ -1,6 +1,6 @@
 import {t} from '@lingui/core/macro'
 
-import {formatDate} from '#/locale/dates'
+import {formatDay} from '#/locale/dates'
 import type {NoticeType} from '#/nostr/notification'
 import {dayAfter, dayOf} from '#/nostr/notificationDigest'
 
@@ -8,9 +8,7 @@ import {dayAfter, dayOf} from '#/nostr/notificationDigest'
 export function dayLabel(start: number, now: number): string {
   if (start === dayOf(now)) return t`今日`
   if (dayAfter(start) === dayOf(now)) return t`昨日`
-  const date = formatDate(start, now)
-  const weekday = t`日月火水木金土`.charAt(new Date(start * 1000).getDay())
-  return t`${date}(${weekday})`
+  return formatDay(start, now)
 }
 
 /** What follows the names in a headline. */
