@@ -2,7 +2,13 @@ import {fold} from '#/lib/text'
 
 import {parseContent} from './content'
 import {type CustomEmoji, customEmojiTagsFor} from './customEmoji'
-import {type NostrEvent, type Tag, tagsNamed, type Template} from './event'
+import {
+  isHex32,
+  type NostrEvent,
+  type Tag,
+  tagsNamed,
+  type Template,
+} from './event'
 import type {Filter} from './filter'
 import {Kind} from './kinds'
 import {REPOST_KINDS} from './repost'
@@ -24,12 +30,9 @@ export function citationTags(text: string): Tag[] {
     if (segment.type !== 'event') return []
     const {reference, hints, author} = segment
     const quote = ['q', reference, hints[0] ?? '']
-    return author
-      ? [
-          [...quote, author],
-          ['p', author],
-        ]
-      : [quote]
+    if (!author) return [quote]
+    // An address names its author already.
+    return [isHex32(reference) ? [...quote, author] : quote, ['p', author]]
   })
 }
 

@@ -49,8 +49,8 @@ export function targetTags(target: NostrEvent, relay = ''): Tag[] {
   const address = addressOf(target)
   return [
     ['e', target.id, relay, target.pubkey],
-    ...(address ? [['a', address, relay]] : []),
-    ['p', target.pubkey],
+    ...(address ? [['a', address, relay, target.pubkey]] : []),
+    ['p', target.pubkey, relay],
     ['k', String(target.kind)],
   ]
 }

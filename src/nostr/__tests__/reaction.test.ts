@@ -98,6 +98,16 @@ test('an article keeps its reactions across edits, but not those to its comments
   ])
 })
 
+test('a reaction carries the relay and author hints of NIP-25', () => {
+  const relay = 'wss://relay.example'
+  expect(reactionTemplate(article, LIKE, relay).tags).toEqual([
+    ['e', article.id, relay, article.pubkey],
+    ['a', referenceOf(article), relay, article.pubkey],
+    ['p', article.pubkey, relay],
+    ['k', '30023'],
+  ])
+})
+
 test('a repost embeds its target unless that is protected, and another event inside is ignored', () => {
   const repost = mio.sign(repostTemplate(note))
   expect(repost.kind).toBe(6)

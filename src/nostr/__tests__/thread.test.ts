@@ -117,7 +117,7 @@ test('quotes, hashtags and used emoji are tagged, and a quote is no reply', () =
   expect(note.tags).toEqual([
     ['q', root.id, '', hinata.pubkey],
     ['p', hinata.pubkey],
-    ['q', address, '', hinata.pubkey],
+    ['q', address, ''],
     ['t', 'nostr'],
     ['emoji', 'niko', emoji[0].url],
   ])
