@@ -24,7 +24,9 @@ export function parseRelayUrl(
   if (!/^wss?$/i.test(scheme)) return {problem: 'scheme'}
   if (/\s/.test(rest)) return {problem: 'space'}
   const url = parseUrl(`${scheme}://${rest}`)
-  if (!url || url.username || url.password) return {problem: 'malformed'}
+  // Some international names are encoded into a host that the same parser refuses.
+  if (!url || !parseUrl(url.href) || url.username || url.password)
+    return {problem: 'malformed'}
   const local = LOOPBACK.test(url.hostname)
   if (!local && !allowInsecure) {
     if (!HOST.test(url.hostname)) return {problem: 'host'}
