@@ -1,3 +1,4 @@
+import {seedSample} from '#sandbox/sample'
 import {cast} from '#sandbox/sample/cast'
 
 import {button, expect, shown, shownText, test} from './support/fixtures'
@@ -127,4 +128,61 @@ test('sockets that died silently in the background are replaced on return', asyn
     document.dispatchEvent(new Event('visibilitychange')),
   )
   await expect(button(page, '新着1件')).toBeVisible({timeout: 30_000})
+})
+
+test('offline, channels, live, statuses and the journal show what was read, and keep what is typed', async ({
+  app,
+  page,
+  context,
+  site,
+}) => {
+  const oldest = seedSample(site).find(e =>
+    e.content.includes('桃みたいな香り'),
+  )
+  const tab = name => shown(page, 'footer').getByText(name).click()
+  const expectText = text => expect(shownText(page, text).first()).toBeVisible()
+  async function readAll() {
+    await tab('ジャーナル')
+    await expect(shown(page, 'journal-month')).toBeVisible()
+    await expectText('みなさんの家のお雑煮')
+    await tab('ステータス')
+    await expectText('締め切り前につき')
+    await button(page, 'メニュー').click()
+    await button(page, 'ライブ').click()
+    await shownText(page, '夜ふかしラジオ 第42夜').click()
+    await expectText('毛布も二枚')
+    await button(page, '戻る').click()
+    await button(page, '戻る').click()
+    await tab('チャンネル')
+    await expectText('三杯目のカフェオレ')
+    await shownText(page, '今日の一杯').click()
+    await expectText('桃みたいな香り')
+  }
+  await app.open('/journal/members', {as: hinata})
+  await shown(page, 'people-search').fill('ＫＡＥＤＥ')
+  await page.getByRole('checkbox', {name: 'かえで'}).click()
+  await button(page, '完了').click()
+  await readAll()
+  await expect(button(page, '以前のメッセージを表示')).toHaveCount(0)
+  await expect
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
+    .toMatch(
+      new RegExp(`\\[[^\\]]*${oldest.id}[^[]*\\["cached","lists","chat `),
+    )
+
+  for (const relay of site.relays) relay.switches.dead = true
+  await app.visit()
+  await expect(shown(page, 'post').first()).toBeVisible()
+  await setNetwork(context, site, false)
+  await readAll()
+  await expectText(BANNER)
+  await shown(page, 'chat-text').fill('圏外から')
+  await shown(page, 'chat-send').click()
+  await expectText('オフラインのため')
+  await setNetwork(context, site, true)
+  await expect(shownText(page, BANNER)).toHaveCount(0)
+  await shown(page, 'chat-send').click()
+  await expect(
+    shown(page, 'chat-message').filter({hasText: '圏外から'}),
+  ).toBeVisible()
 })
