@@ -18,7 +18,14 @@ export function Preview({manuscript}: {manuscript: Manuscript}) {
       tags={manuscript.tags}
       header={
         <View style={styles.header}>
-          {!!image && <Image source={image} alt="" style={styles.cover} />}
+          {!!image && (
+            <Image
+              source={image}
+              alt=""
+              accessibilityLabel=""
+              style={styles.cover}
+            />
+          )}
           <Text role="heading" bold size={26}>
             {title || t`無題`}
           </Text>
