@@ -72,5 +72,5 @@ const useStyles = themed(colors => ({
     borderBottomWidth: HAIRLINE,
     borderColor: colors.divider,
   },
-  title: {flex: 1, marginHorizontal: space.sm},
+  title: {flex: 1, marginHorizontal: space.sm, marginVertical: space.xs},
 }))
