@@ -1,11 +1,13 @@
 import {t} from '@lingui/core/macro'
 import type {ReactNode} from 'react'
 
+import {useSession} from '#/state/session'
 import {space} from '#/theme'
 
 import {Button} from './Button'
 import {Callout} from './Callout'
 import {Screen} from './Screen'
+import {SignInState} from './States'
 
 type Props = {
   title: string
@@ -27,6 +29,13 @@ export function FormScreen({
   onSubmit,
   children,
 }: Props) {
+  // A reader can arrive by a link, and signing in would discard what they had typed.
+  if (!useSession().pubkey)
+    return (
+      <Screen title={title}>
+        <SignInState />
+      </Screen>
+    )
   return (
     <Screen
       title={title}

@@ -1,5 +1,6 @@
 import {t} from '@lingui/core/macro'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
+import KeyRound from 'lucide-react-native/icons/key-round'
 import RadioTower from 'lucide-react-native/icons/radio-tower'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type {ReactNode} from 'react'
@@ -8,6 +9,7 @@ import {ActivityIndicator, View} from 'react-native'
 import {go} from '#/state/navigation'
 import {useOnline} from '#/state/online'
 import type {EventQuery} from '#/state/queries/events'
+import {promptSignIn} from '#/state/signIn'
 import {HAIRLINE, radius, space, themed, useColors} from '#/theme'
 
 import {Button} from './Button'
@@ -73,6 +75,16 @@ export function NoRelaysState() {
       message={t`読み込み先のリレーがありません`}
       hint={t`リレーの設定で、読み込みに使うリレーをオンにしてください。`}
       action={{label: t`リレーの設定を開く`, onPress: () => go('Relays')}}
+    />
+  )
+}
+
+export function SignInState() {
+  return (
+    <EmptyState
+      icon={KeyRound}
+      message={t`サインインが必要です`}
+      action={{label: t`サインイン`, onPress: promptSignIn}}
     />
   )
 }

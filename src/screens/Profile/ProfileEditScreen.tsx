@@ -1,6 +1,5 @@
 import {t} from '@lingui/core/macro'
 import {useNavigation} from '@react-navigation/native'
-import KeyRound from 'lucide-react-native/icons/key-round'
 import {useState} from 'react'
 import {useForm, useWatch} from 'react-hook-form'
 import {Keyboard} from 'react-native'
@@ -9,7 +8,7 @@ import {FormField, LITERAL_INPUT} from '#/components/Field'
 import {FormImageField} from '#/components/FormImageField'
 import {FormScreen} from '#/components/FormScreen'
 import {Screen, ScrollBody} from '#/components/Screen'
-import {EmptyState, Skeleton} from '#/components/States'
+import {SignInState, Skeleton} from '#/components/States'
 import {useAction} from '#/components/useAction'
 import {useLeaveGuard} from '#/components/useLeaveGuard'
 import {Kind} from '#/nostr/kinds'
@@ -19,7 +18,6 @@ import {assertOnline} from '#/state/online'
 import {showToast} from '#/state/overlays'
 import {useEvent} from '#/state/queries/events'
 import {useSession} from '#/state/session'
-import {promptSignIn} from '#/state/signIn'
 
 import {type ProfileValues, readChanges} from './profileForm'
 
@@ -121,15 +119,7 @@ export function ProfileEditScreen() {
   if (pubkey && status !== 'loading') return <Form />
   return (
     <Screen title={t`プロフィールを編集`}>
-      {pubkey ? (
-        <Skeleton rows={3} />
-      ) : (
-        <EmptyState
-          icon={KeyRound}
-          message={t`サインインが必要です`}
-          action={{label: t`サインイン`, onPress: promptSignIn}}
-        />
-      )}
+      {pubkey ? <Skeleton rows={3} /> : <SignInState />}
     </Screen>
   )
 }
