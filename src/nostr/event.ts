@@ -66,6 +66,17 @@ export function isSameEvent(a: NostrEvent, b: NostrEvent): boolean {
   )
 }
 
+/** Reads each event once, however often the lists that hold it are counted again. */
+export function oncePerEvent<T>(
+  read: (event: NostrEvent) => T,
+): (event: NostrEvent) => T {
+  const results = new WeakMap<NostrEvent, T>()
+  return event => {
+    if (!results.has(event)) results.set(event, read(event))
+    return results.get(event) as T
+  }
+}
+
 type Tagged = {tags: readonly Tag[]}
 
 export const tagsNamed = (event: Tagged, name: string): Tag[] =>

@@ -1,7 +1,7 @@
 import {truncate} from '#/lib/text'
 
 import {type CustomEmoji, customEmojiTag, readCustomEmoji} from './customEmoji'
-import type {NostrEvent, Template} from './event'
+import {type NostrEvent, oncePerEvent, type Template} from './event'
 import {Kind} from './kinds'
 import {readTarget, type Target, targetTags} from './target'
 
@@ -51,14 +51,14 @@ export function faceOf(reaction: Reaction): ReactionFace {
 export const isReaction = (event: NostrEvent): boolean =>
   event.kind === Kind.Reaction
 
-export function reactionOf(event: NostrEvent): Reaction {
+export const reactionOf = oncePerEvent((event): Reaction => {
   const code = event.content.trim()
   const emoji =
     code.length <= LONGEST &&
     code.startsWith(':') &&
     readCustomEmoji(event).find(({shortcode}) => `:${shortcode}:` === code)
   return emoji ? customReaction(emoji) : textReaction(code)
-}
+})
 
 /** `undefined` for another kind of event, or a reaction with no usable target. */
 export function readReaction(

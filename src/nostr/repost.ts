@@ -47,6 +47,17 @@ export function readRepost(event: NostrEvent): Repost | undefined {
   return {target, pointer, embedded: isTarget ? copy : undefined}
 }
 
+/** Keeps only the first repost of each post. */
+export function withoutRepeatedReposts(
+  events: readonly NostrEvent[],
+): NostrEvent[] {
+  const reposted = new Set<string>()
+  return events.filter(event => {
+    const target = isRepost(event) && readTarget(event)?.reference
+    return !target || (!reposted.has(target) && reposted.add(target))
+  })
+}
+
 export function repostTemplate(target: NostrEvent, relay?: string): Template {
   const json = JSON.stringify(readEvent(target))
   const isProtected = tagsNamed(target, '-').length > 0

@@ -4,6 +4,7 @@ import {
   addressOf,
   isHex32,
   type NostrEvent,
+  oncePerEvent,
   parseAddress,
   type Reference,
   referenceOf,
@@ -21,7 +22,7 @@ export type Target = {
 }
 
 /** Some clients copy the target's own tags first, so the last of each kind counts. */
-export function readTarget(event: NostrEvent): Target | undefined {
+export const readTarget = oncePerEvent((event): Target | undefined => {
   const last = (name: string) => tagValues(event, name).at(-1)
   const [e, p, a = '', k] = [last('e'), last('p'), last('a'), last('k')]
   const id = isHex32(e) ? e : undefined
@@ -33,7 +34,7 @@ export function readTarget(event: NostrEvent): Target | undefined {
     (!id || k === undefined || k === String(address.kind))
   const reference = isOwnAddress ? a : id
   return reference ? {reference, id, author} : undefined
-}
+})
 
 /** The target's reference. Once the event with its id is known, that overrules the tags. */
 export function resolveTarget(

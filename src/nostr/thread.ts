@@ -5,6 +5,7 @@ import {
   addressOf,
   isHex32,
   type NostrEvent,
+  oncePerEvent,
   parseAddress,
   type Reference,
   referenceOf,
@@ -78,18 +79,13 @@ function readNote(event: NostrEvent): Partial<Thread> {
   return {root: pointerOf(article ?? ids[0]), parent: pointerOf(ids.at(-1))}
 }
 
-const threads = new WeakMap<NostrEvent, Thread | undefined>()
-
 /** The root and parent of a note or comment; `undefined` if it answers nothing. */
-export function readThread(event: NostrEvent): Thread | undefined {
+export const readThread = oncePerEvent((event): Thread | undefined => {
   if (!isPost(event)) return undefined
-  if (!threads.has(event)) {
-    const found = (event.kind === Kind.Note ? readNote : readComment)(event)
-    const root = found.root ?? found.parent
-    threads.set(event, root && {root, parent: found.parent ?? root})
-  }
-  return threads.get(event)
-}
+  const found = (event.kind === Kind.Note ? readNote : readComment)(event)
+  const root = found.root ?? found.parent
+  return root && {root, parent: found.parent ?? root}
+})
 
 /** What muting the event's thread names: its root, or the event itself if it starts one. */
 export const threadRootOf = (event: NostrEvent): Reference =>

@@ -10,6 +10,7 @@ type Result = {at: number; done: Promise<Outcome>}
 
 /** Long enough for the rows of one screen to ask together. */
 const GATHER_MS = 30
+const MOST_EXTENSIONS = 8
 const FRESH_MS = 5 * 60_000
 const MOST_REMEMBERED = 5000
 
@@ -28,6 +29,7 @@ export class Loader {
     lookup: Lookup,
     key: string,
     relays: readonly string[],
+    gatherMs = GATHER_MS,
   ): Promise<Outcome> {
     const relayKey = relays.join(' ')
     const resultKey = `${key} ${relayKey}`
@@ -40,8 +42,9 @@ export class Loader {
     if (known && Date.now() - known.at < FRESH_MS) return known.done
     if (results.size >= MOST_REMEMBERED) results.clear()
 
-    const batch = getOrCreate(this.batches, relayKey, () =>
-      this.openBatch(relayKey, relays),
+    const batchKey = `${gatherMs} ${relayKey}`
+    const batch = getOrCreate(this.batches, batchKey, () =>
+      this.openBatch(batchKey, relays, gatherMs),
     )
     getOrCreate(batch.keys, lookup, () => new Set()).add(key)
     const done = batch.done.then(outcome => {
@@ -58,18 +61,28 @@ export class Loader {
     this.forgotten.emit()
   }
 
-  private openBatch(relayKey: string, relays: readonly string[]): Batch {
+  /** Events that are being verified are about to become rows, which will ask too. */
+  private async gather(ms: number): Promise<void> {
+    const wait = (time: number) => new Promise(done => setTimeout(done, time))
+    await wait(ms)
+    for (let i = 0; i < MOST_EXTENSIONS && this.pool.queue.isBusy; i++)
+      await wait(GATHER_MS)
+  }
+
+  private openBatch(
+    batchKey: string,
+    relays: readonly string[],
+    gatherMs: number,
+  ): Batch {
     const keys: Batch['keys'] = new Map()
-    const done = new Promise(resolve => setTimeout(resolve, GATHER_MS)).then(
-      async (): Promise<Outcome> => {
-        this.batches.delete(relayKey)
-        const filters = [...keys].flatMap(([lookup, wanted]) =>
-          lookup([...wanted]),
-        )
-        const {complete} = await this.pool.query(relays, filters)
-        return complete.length > 0 ? 'complete' : 'partial'
-      },
-    )
+    const done = this.gather(gatherMs).then(async (): Promise<Outcome> => {
+      this.batches.delete(batchKey)
+      const filters = [...keys].flatMap(([lookup, wanted]) =>
+        lookup([...wanted]),
+      )
+      const {complete} = await this.pool.query(relays, filters)
+      return complete.length > 0 ? 'complete' : 'partial'
+    })
     return {keys, done}
   }
 }

@@ -1,6 +1,6 @@
-import {isDefined} from '#/lib/collections'
 import {coalesce, Signal, type Stop} from '#/lib/signal'
 import {
+  isNewer,
   newestFirst,
   type NostrEvent,
   type Reference,
@@ -40,6 +40,23 @@ export type TimelineState = {
 /** When more than this wait, revealing them fetches a fresh first page instead. */
 const MOST_HELD = 200
 
+/** The events newest first. Only those that `before` lacks are sorted; it empties `events` of the rest. */
+function sortAgain(
+  before: readonly NostrEvent[],
+  events: Set<NostrEvent>,
+): NostrEvent[] {
+  const kept = before.filter(event => events.delete(event))
+  const added = [...events].sort(newestFirst)
+  const merged: NostrEvent[] = []
+  let taken = 0
+  for (const event of kept) {
+    for (let next; (next = added[taken]) && isNewer(next, event); taken++)
+      merged.push(next)
+    merged.push(event)
+  }
+  return merged.concat(added.slice(taken))
+}
+
 /** A list of events that pages backwards and follows new arrivals. */
 export class Timeline {
   readonly changed = new Signal()
@@ -48,6 +65,8 @@ export class Timeline {
   private readonly held = new Set<Reference>()
   /** Shown from the cache or an earlier first page, until a relay's answer replaces it. */
   private stale: Set<Reference>
+  /** The last snapshot's events, also those beyond its horizon. */
+  private sorted: readonly NostrEvent[] = []
   private pager?: Pager
   private phase: TimelineState['phase'] = 'first'
   private running = false
@@ -209,25 +228,28 @@ export class Timeline {
     this.update()
   }
 
-  private resolve(references: Iterable<Reference>): NostrEvent[] {
-    return [...references]
-      .map(reference => this.pool.store.get(reference))
-      .filter(isDefined)
-      .sort(newestFirst)
+  private resolve(...lists: Set<Reference>[]): Set<NostrEvent> {
+    const events = new Set<NostrEvent>()
+    for (const references of lists) {
+      references.forEach(reference => {
+        const event = this.pool.store.get(reference)
+        if (event) events.add(event)
+      })
+    }
+    return events
   }
 
   private snapshot(): TimelineState {
     const horizon = this.options.whole ? 0 : (this.pager?.horizon ?? 0)
-    const events = this.resolve(new Set([...this.shown, ...this.stale])).filter(
-      event => event.created_at >= horizon,
-    )
+    this.sorted = sortAgain(this.sorted, this.resolve(this.shown, this.stale))
+    const events = this.sorted.filter(event => event.created_at >= horizon)
     const previous = (this.state as TimelineState | undefined)?.events
     const same =
       previous?.length === events.length &&
       previous.every((e, i) => e === events[i])
     return {
       events: same ? previous : events,
-      held: this.resolve(this.held),
+      held: [...this.resolve(this.held)].sort(newestFirst),
       phase: this.phase,
       hasMore: this.pager?.hasMore ?? false,
       complete: this.pager?.isComplete ?? false,

@@ -20,6 +20,11 @@ const LARGEST_BUDGET = 512
 /** A backlog longer than this is no first screen, so its order gives way to grouping by author. */
 const MOST_IN_ORDER = 128
 const LOOK_AHEAD = 2000
+/**
+ * Each delivery makes lists sort and draw again, at a cost that grows with them. So
+ * during a backlog the next waits this many times as long as the interface just took.
+ */
+const PAUSE = {factor: 4, leastMs: 250, mostMs: 2000}
 
 type Options = {
   /** Events that nostr-tools must judge by itself. */
@@ -36,9 +41,18 @@ export class VerifyQueue {
   private urgent: Check[] = []
   private background: Check[] = []
   private budget = FIRST_BUDGET
+  private undelivered: [Check, boolean][] = []
+  private deliveredAt = -Infinity
+  /** Unknown until the slice after a delivery begins. */
+  private pause?: number
   private timer?: ReturnType<typeof setTimeout>
 
   constructor(private readonly options: Options) {}
+
+  /** Whether events that a screen waits for are still to be checked. */
+  get isBusy(): boolean {
+    return this.urgent.length > 0
+  }
 
   check(
     event: NostrEvent,
@@ -51,6 +65,7 @@ export class VerifyQueue {
     let check = copies.find(other => isSameEvent(other.event, event))
     if (!check) copies.push((check = {event, relay, waiting: []}))
     check.waiting.push(done)
+    if (check.taken) return
     if (background && check.waiting.length === 1) this.background.push(check)
     if (!background && !check.urgent) this.urgent.push(check)
     check.urgent ||= !background
@@ -60,6 +75,7 @@ export class VerifyQueue {
   clear(): void {
     clearTimeout(this.timer)
     this.urgent.length = this.background.length = 0
+    this.undelivered = []
     for (const copies of [...this.byId.values()]) {
       for (const check of copies) this.finish(check, false)
     }
@@ -75,9 +91,15 @@ export class VerifyQueue {
   }
 
   private runSlice(): void {
-    const {batch, cost} = this.fill(
-      this.candidates(this.urgent.length > 0 ? this.urgent : this.background),
+    this.pause ??= Math.min(
+      Math.max(
+        (performance.now() - this.deliveredAt) * PAUSE.factor,
+        PAUSE.leastMs,
+      ),
+      PAUSE.mostMs,
     )
+    const lane = this.urgent.length > 0 ? 'urgent' : 'background'
+    const {batch, cost} = this.fill(this.candidates(this[lane]))
     for (const check of batch) check.taken = true
     this.urgent = this.urgent.filter(check => !check.taken)
     this.background = this.background.filter(check => !check.taken)
@@ -95,7 +117,24 @@ export class VerifyQueue {
       )
     }
     this.checked += batch.length
-    batch.forEach((check, i) => this.finish(check, verdicts[i] === true))
+    batch.forEach((check, i) =>
+      this.undelivered.push([check, verdicts[i] === true]),
+    )
+    // A forgery is told at once, so that its relay is set apart before the next batch.
+    if (
+      critical ||
+      verdicts.includes(false) ||
+      this[lane].length === 0 ||
+      performance.now() - this.deliveredAt >= this.pause
+    )
+      this.deliver()
+  }
+
+  private deliver(): void {
+    this.deliveredAt = performance.now()
+    this.pause = undefined
+    for (const [check, valid] of this.undelivered.splice(0))
+      this.finish(check, valid)
   }
 
   /** The checks that may share a batch with the first one, best first. */

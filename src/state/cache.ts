@@ -10,7 +10,8 @@ import {z} from 'zod'
 
 import {isDefined} from '#/lib/collections'
 import {byteLength, parseJson} from '#/lib/text'
-import type {NostrEvent, Reference} from '#/nostr/event'
+import {isDeletion} from '#/nostr/deletion'
+import {type NostrEvent, type Reference, referenceOf} from '#/nostr/event'
 import {profileAddress} from '#/nostr/profile'
 import type {EventStore} from '#/relay/eventStore'
 
@@ -53,6 +54,9 @@ export class Cache {
   private timer?: ReturnType<typeof setTimeout>
   private closed = false
   private saved = new Set<string>()
+  /** What the last save looked for. No other arrival but a deletion can change the snapshot. */
+  private sought?: Set<Reference>
+  private readonly lastRemembered = new Map<Share, string>()
 
   constructor(
     owner: Owner,
@@ -88,7 +92,16 @@ export class Cache {
     this.saved = new Set(snapshot.map(({event}) => event.id))
     store.keep(event => this.saved.has(event.id))
     // A profile or a deletion that arrives later belongs in the snapshot too.
-    store.added.listen(() => this.saveSoon(SAVE_DELAY_MS * 3))
+    store.added.listen(event => {
+      const {sought} = this
+      if (
+        !sought ||
+        sought.has(event.id) ||
+        sought.has(referenceOf(event)) ||
+        isDeletion(event)
+      )
+        this.saveSoon(SAVE_DELAY_MS * 3)
+    })
   }
 
   recall(share: Share, name: string): Reference[] {
@@ -100,7 +113,9 @@ export class Cache {
 
   /** Keeps these events, most important first, with their authors' profiles. */
   remember(share: Share, name: string, references: readonly Reference[]): void {
-    if (this.closed) return
+    const list = JSON.stringify([name, references])
+    if (this.closed || list === this.lastRemembered.get(share)) return
+    this.lastRemembered.set(share, list)
     this.queries.setQueryData([LISTS, share, name], references)
     this.saveSoon(SAVE_DELAY_MS)
   }
@@ -111,6 +126,7 @@ export class Cache {
     this.timer = undefined
     const {queries: queryClient, persister} = this
     const snapshot = new Map<NostrEvent, Snapshot[number]>()
+    this.sought = new Set()
     for (const share of Object.keys(SHARES) as Share[]) {
       for (const event of this.eventsOf(share))
         snapshot.set(event, {event, seenOn: [...this.store.seenOn(event.id)]})
@@ -154,12 +170,15 @@ export class Cache {
     )
     let room = SHARES[share] - byteLength(JSON.stringify(references))
     for (const reference of references) {
+      this.sought?.add(reference)
       const event = this.store.peek(reference)
       if (!event) continue
+      const profile = profileAddress(event.pubkey)
+      this.sought?.add(profile)
       const group = [
         event,
         this.store.deletionOf(event),
-        this.store.peek(profileAddress(event.pubkey)),
+        this.store.peek(profile),
       ]
         .filter(isDefined)
         .filter(member => !events.has(member))

@@ -13,14 +13,24 @@ import {Skeleton} from '#/components/States'
 import {Tabs} from '#/components/Tabs'
 import {EventList} from '#/components/TimelineList'
 import type {NostrEvent} from '#/nostr/event'
+import type {Filter} from '#/nostr/filter'
 import {authorsFeedFilter, globalFeedFilter} from '#/nostr/note'
+import {withoutRepeatedReposts} from '#/nostr/repost'
 import {go} from '#/state/navigation'
 import {useFollows} from '#/state/queries/follows'
-import {useTimeline} from '#/state/queries/timeline'
+import {useFirstScreenLookups} from '#/state/queries/responses'
+import {type TimelineResult, useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
 
 const renderPost = (event: NostrEvent) => <PostRow event={event} />
+
+function useFeed(filter: Filter, cacheAs: string): TimelineResult {
+  const timeline = useTimeline({filters: [filter], cacheAs})
+  const events = withoutRepeatedReposts(timeline.events)
+  useFirstScreenLookups(events)
+  return {...timeline, events}
+}
 
 function Notices() {
   return (
@@ -34,7 +44,7 @@ function Notices() {
 function GlobalFeed() {
   return (
     <EventList
-      timeline={useTimeline({filters: [globalFeedFilter], cacheAs: 'global'})}
+      timeline={useFeed(globalFeedFilter, 'global')}
       renderItem={renderPost}
       header={<Notices />}
       skeletonTestID="feed-skeleton"
@@ -49,10 +59,7 @@ function GlobalFeed() {
 
 function FollowingFeed({pubkey}: {pubkey: string}) {
   const {follows, status} = useFollows(pubkey)
-  const timeline = useTimeline({
-    filters: [authorsFeedFilter([pubkey, ...follows])],
-    cacheAs: 'following',
-  })
+  const timeline = useFeed(authorsFeedFilter([pubkey, ...follows]), 'following')
   if (status === 'loading' && timeline.events.length === 0)
     return <Skeleton testID="feed-skeleton" />
   return (

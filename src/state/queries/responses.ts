@@ -3,8 +3,10 @@ import {useEffect, useMemo, useState} from 'react'
 import {unique} from '#/lib/collections'
 import {addressOf, newestFirst, type NostrEvent} from '#/nostr/event'
 import type {Filter} from '#/nostr/filter'
-import {findDeletions} from '#/nostr/lookups'
+import {findDeletions, findEvents, type Lookup} from '#/nostr/lookups'
+import {profileAddress} from '#/nostr/profile'
 import {reactionOf} from '#/nostr/reaction'
+import {isRepost} from '#/nostr/repost'
 import {
   findOwnMarks,
   findResponses,
@@ -13,6 +15,7 @@ import {
   sortResponses,
 } from '#/nostr/responses'
 import {type Tally, tallyReactions} from '#/nostr/tally'
+import {readTarget} from '#/nostr/target'
 import {fetchAll} from '#/relay/pager'
 
 import {type Mark, REPOST, useWishes, type Wishes} from '../marks'
@@ -33,6 +36,9 @@ function useTagging(event: NostrEvent): NostrEvent[] {
   )
 }
 
+/** Responses arrive bit by bit and few were withdrawn, so the question can wait for the rest. */
+const WITHDRAWALS_GATHER_MS = 600
+
 /** A deletion does not tag what its target was about, so each response is asked after by id. */
 function useWithdrawals(events: readonly NostrEvent[], purpose: Purpose): void {
   const {owner, loader} = useSession()
@@ -47,11 +53,33 @@ function useWithdrawals(events: readonly NostrEvent[], purpose: Purpose): void {
     for (const event of events) {
       if (asked.has(event)) continue
       asked.add(event)
-      void loader.load(findDeletions, event.id, relays).then(outcome => {
-        if (outcome === 'partial') asked.delete(event)
-      })
+      void loader
+        .load(findDeletions, event.id, relays, WITHDRAWALS_GATHER_MS)
+        .then(outcome => {
+          if (outcome === 'partial') asked.delete(event)
+        })
     }
   }, [owner, loader, purpose, events, asked])
+}
+
+const FIRST_SCREEN = 20
+
+/** A list draws its rows a few at a time. Asking ahead for them all makes one request of many. */
+export function useFirstScreenLookups(events: readonly NostrEvent[]): void {
+  const {owner, pubkey, loader} = useSession()
+  useEffect(() => {
+    const relays = relaysFor(owner, 'feed', 'read')
+    const ask = (lookup: Lookup, key: string) =>
+      void loader.load(lookup, key, relays)
+    for (const event of events.slice(0, FIRST_SCREEN)) {
+      const post = (isRepost(event) && readTarget(event)?.id) || event.id
+      ask(findEvents, profileAddress(event.pubkey))
+      ask(findDeletions, event.id)
+      if (post !== event.id) ask(findEvents, post)
+      ask(findResponses, post)
+      if (pubkey) ask(findOwnMarks, ownMarksKey(pubkey, post))
+    }
+  }, [owner, pubkey, loader, events])
 }
 
 export type Counts = {

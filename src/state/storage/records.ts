@@ -1,6 +1,7 @@
 import {z} from 'zod'
 import {useShallow} from 'zustand/react/shallow'
 
+import {isDefined} from '#/lib/collections'
 import {parseJson} from '#/lib/text'
 
 import {changeRow, useRows} from './rows'
@@ -30,11 +31,13 @@ export function defineTable<T>(name: string, schema: z.ZodType<T>) {
     return parsed.get(key)?.value
   }
 
-  const readAll = (rows: Record<string, string>, owner: Owner): T[] =>
-    Object.keys(rows).flatMap(key => {
-      const value = key.startsWith(prefix(owner)) ? read(rows, key) : undefined
-      return value === undefined ? [] : [value]
-    })
+  const readAll = (rows: Record<string, string>, owner: Owner): T[] => {
+    const start = prefix(owner)
+    return Object.keys(rows)
+      .filter(key => key.startsWith(start))
+      .map(key => read(rows, key))
+      .filter(isDefined)
+  }
 
   /** Resolves once the change is on disk. `undefined` removes the row. */
   const update = (

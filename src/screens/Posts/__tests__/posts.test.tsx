@@ -1,7 +1,15 @@
-import {fireEvent, screen, waitFor, within} from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native'
 
 import {eventCode} from '#/nostr/codes'
 import {noteTemplate} from '#/nostr/note'
+import {repostTemplate} from '#/nostr/repost'
+import {useSessionStore} from '#/state/session'
 import {cast} from '#sandbox/sample/cast'
 import {renderApp} from '#test/renderApp'
 import {startRelay} from '#test/world'
@@ -20,6 +28,17 @@ jest.mock('#/state/queries/responses', () => {
   }
 })
 
+const mockProfileReaders = []
+jest.mock('#/state/queries/profile', () => {
+  const actual = jest.requireActual('#/state/queries/profile')
+  return {
+    useProfile: pubkey => {
+      mockProfileReaders.push(pubkey)
+      return actual.useProfile(pubkey)
+    },
+  }
+})
+
 const press = async element => fireEvent.press(await element)
 
 test('a like renders only its own row again', async () => {
@@ -34,6 +53,35 @@ test('a like renders only its own row again', async () => {
   await screen.findByLabelText('いいねを取り消す 1件')
   await waitFor(() => expect(like()).not.toBeBusy())
   expect(new Set(mockRenders)).toEqual(new Set(['二']))
+})
+
+test('an arriving profile renders only its author’s rows again', async () => {
+  const notes = [mio, ren, mio].map((who, i) =>
+    who.sign({content: `話${i}`, created_at: 1_700_000_000 - i}),
+  )
+  const relay = await startRelay({}, [
+    ...notes,
+    mio.sign({kind: 0, content: '{"name":"みお"}'}),
+  ])
+  await renderApp({relays: [relay]})
+  await waitFor(() => expect(screen.getAllByText('みお')).toHaveLength(2))
+  await act(() => new Promise(resolve => setTimeout(resolve, 500)))
+  mockRenders.length = mockProfileReaders.length = 0
+  const {store} = useSessionStore.getState().session.pool
+  await act(async () =>
+    store.add(ren.sign({kind: 0, content: '{"name":"れん"}'})),
+  )
+  await screen.findByText('れん')
+  expect(new Set(mockProfileReaders)).toEqual(new Set([ren.pubkey]))
+  expect(mockRenders.filter(text => text !== '話1')).toEqual([])
+})
+
+test('several reposts of one post are one row', async () => {
+  const post = mio.sign({content: '人気の投稿'})
+  const reposts = [ren, hinata].map(who => who.sign(repostTemplate(post)))
+  await renderApp({relays: [await startRelay({}, reposts)]})
+  await screen.findByLabelText(/リポスト.*2件/)
+  expect(screen.getAllByTestId('repost-credit')).toHaveLength(1)
 })
 
 test('a thread opens its picture, takes an emoji and is replied to', async () => {
