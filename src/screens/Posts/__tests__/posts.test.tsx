@@ -41,13 +41,21 @@ jest.mock('#/state/queries/profile', () => {
 
 const press = async element => fireEvent.press(await element)
 
+/** Lets the renders that belong to opening the feed pass. */
+async function startCounting() {
+  do {
+    mockRenders.length = mockProfileReaders.length = 0
+    await act(() => new Promise(resolve => setTimeout(resolve, 1000)))
+  } while (mockRenders.length + mockProfileReaders.length > 0)
+}
+
 test('a like renders only its own row again', async () => {
   const notes = ['一', '二', '三'].map((content, i) =>
     mio.sign({content, created_at: 1_700_000_000 - i}),
   )
   await renderApp({relays: [await startRelay({}, notes)], people: [hinata]})
   await waitFor(() => expect(screen.getAllByTestId('post')).toHaveLength(3))
-  mockRenders.length = 0
+  await startCounting()
   const like = () => screen.getAllByTestId('post-like')[1]
   await press(like())
   await screen.findByLabelText('いいねを取り消す 1件')
@@ -65,8 +73,7 @@ test('an arriving profile renders only its author’s rows again', async () => {
   ])
   await renderApp({relays: [relay]})
   await waitFor(() => expect(screen.getAllByText('みお')).toHaveLength(2))
-  await act(() => new Promise(resolve => setTimeout(resolve, 500)))
-  mockRenders.length = mockProfileReaders.length = 0
+  await startCounting()
   const {store} = useSessionStore.getState().session.pool
   await act(async () =>
     store.add(ren.sign({kind: 0, content: '{"name":"れん"}'})),
