@@ -1,14 +1,15 @@
 const THROTTLE = 4
 const QUIET_MS = 500
 
-/** Waits for an element that holds this text. Locators would add their own work to the page's. */
+/** Waits for a visible element that holds this text. Locators would add their own work to the page's. */
 export const appears = (page, testID, text = '') =>
   page.waitForFunction(
     ([id, wanted]) =>
-      [...document.querySelectorAll(`[data-testid=${id}]`)].some(element =>
-        `${element.textContent} ${element.ariaLabel}`
-          .replaceAll(',', '')
-          .includes(wanted),
+      [...document.querySelectorAll(`[data-testid=${id}]`)].some(
+        element =>
+          `${element.textContent} ${element.ariaLabel}`
+            .replaceAll(',', '')
+            .includes(wanted) && element.checkVisibility(),
       ),
     [testID, text],
     {polling: 50, timeout: 120_000},

@@ -16,6 +16,8 @@ const SLICE_MS = 30
 /** What a batch costs, in units of one more event by an author it already has. */
 const COST = {batch: 6, author: 1.3, event: 1}
 const FIRST_BUDGET = 24
+/** Below this a batch is mostly its fixed cost, and a busy device would fall further behind. */
+const SMALLEST_BUDGET = 20
 const LARGEST_BUDGET = 512
 /** A backlog longer than this is no first screen, so its order gives way to grouping by author. */
 const MOST_IN_ORDER = 128
@@ -111,7 +113,7 @@ export class VerifyQueue {
     const elapsed = Math.max(1, performance.now() - started)
     if (!critical && (cost > this.budget / 2 || elapsed > SLICE_MS)) {
       this.budget = Math.min(
-        (cost * SLICE_MS) / elapsed,
+        Math.max((cost * SLICE_MS) / elapsed, SMALLEST_BUDGET),
         cost * 2,
         LARGEST_BUDGET,
       )
