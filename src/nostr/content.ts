@@ -59,14 +59,24 @@ function readIndexed([name, value = '']: Tag = []): Pointer | undefined {
   return known ? {type: 'event', reference: value, hints: []} : undefined
 }
 
+type EmojiByCode = Map<string, ReturnType<typeof readCustomEmoji>[number]>
+const emojiByTags = new WeakMap<readonly Tag[], EmojiByCode>()
+
+/** Read once, since an article parses every table cell with the same tags. */
+function emojiOf(tags: readonly Tag[]): EmojiByCode {
+  const emoji =
+    emojiByTags.get(tags) ??
+    new Map(readCustomEmoji({tags}).map(e => [`:${e.shortcode}:`, e]))
+  emojiByTags.set(tags, emoji)
+  return emoji
+}
+
 /** Splits text into plain runs, links, hashtags, mentions, quotes and custom emoji. */
 export function parseContent(
   content: string,
   tags: readonly Tag[] = [],
 ): Segment[] {
-  const emoji = new Map(
-    readCustomEmoji({tags}).map(e => [`:${e.shortcode}:`, e]),
-  )
+  const emoji = emojiOf(tags)
 
   function read(text: string, at: number): Segment | undefined {
     const before = content.charAt(at - 1)

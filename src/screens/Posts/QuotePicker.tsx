@@ -16,7 +16,7 @@ import {isPost} from '#/nostr/thread'
 import {showSheet} from '#/state/overlays'
 import {useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
-import {space} from '#/theme'
+import {space, TOUCH} from '#/theme'
 
 const RECENT = 20
 
@@ -84,5 +84,5 @@ export const showQuotePicker = (onPick: (code: string) => void): void =>
   })
 
 const styles = StyleSheet.create({
-  choice: {gap: space.xxs, paddingVertical: space.xs},
+  choice: {minHeight: TOUCH, gap: space.xxs, paddingVertical: space.xs},
 })

@@ -1,12 +1,18 @@
+import {t} from '@lingui/core/macro'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import {create} from 'zustand'
 
 import {STORAGE_NAME} from '#/lib/config'
+import {UserError} from '#/lib/errors'
+import {byteLength} from '#/lib/text'
 import {onWriteElsewhere, withLock} from '#/platform/sharedStorage'
 
 const RECORDS = `${STORAGE_NAME}/record/`
 const CACHES = `${STORAGE_NAME}/cache/`
 const UNREADABLE = `${STORAGE_NAME}/unreadable/`
+
+/** Android writes a row of any size, but one past 2 MB fails every later read of all rows. */
+const LARGEST_ROW_BYTES = 1_900_000
 
 export const cacheKey = (owner: string): string => `${CACHES}${owner}/`
 
@@ -61,6 +67,10 @@ export function changeRow(
     const before = await AsyncStorage.getItem(RECORDS + key)
     const after = change(before)
     if (after !== before) {
+      if (after !== null && byteLength(after) > LARGEST_ROW_BYTES)
+        throw new UserError(
+          t`大きすぎるため、この端末に保存できません。内容を減らしてください。`,
+        )
       if (before !== null && !isReadable(before))
         await put(`${UNREADABLE}${key}/${Date.now()}`, before)
       if (after === null) await AsyncStorage.removeItem(RECORDS + key)
