@@ -67,7 +67,7 @@ test('no secret is stored, sent or logged while keys are created, imported, used
 
   await app.visit()
   await openAccounts(page)
-  await button(page, 'つくった人に切り替える').click()
+  await shown(page, 'account-row').filter({hasText: 'つくった人'}).click()
   await post('切り替えたあと')
   await removeActiveAccount(page)
   await leaks.snapshot()

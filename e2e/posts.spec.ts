@@ -39,7 +39,7 @@ test('a thread shows ancestors and replies of both kinds, and takes a reply', as
   await expect(row(page, '根の投稿').getByTestId('post-reply')).toHaveText('1')
 
   // As a screen reader or a keyboard would.
-  await page.getByRole('button', {name: /^れんさんの投稿を開く/}).press('Enter')
+  await page.getByRole('button', {name: /^れん .*の投稿を開く/}).press('Enter')
   await expect(shown(page, 'post-detail')).toContainText('途中の返信')
   await expect(shown(page, 'post')).toHaveCount(3)
   const top = async text => (await shownText(page, text).boundingBox()).y

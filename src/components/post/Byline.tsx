@@ -30,7 +30,7 @@ export function Byline({
   return (
     <Touchable
       testID="post-open"
-      aria-label={t`${name}さんの投稿を開く、${age}`}
+      aria-label={t`${name} ${age} の投稿を開く`}
       feedback="fade"
       onPress={onPress}
       style={styles.byline}>

@@ -72,11 +72,15 @@ function AccountRow({account}: {account: Account}) {
       testID={account.dormant ? 'dormant-key' : 'account-row'}
       style={styles.row}>
       <Touchable
-        aria-label={active ? t`${name}、使用中` : t`${name}に切り替える`}
+        accessibilityHint={active ? undefined : t`このアカウントに切り替えます`}
         onPress={() => attempt(select)}
         style={styles.account}>
         <AccountSummary account={account} />
-        {active && <Icon icon={Check} size={20} color="positive" />}
+        {active && (
+          <View role="img" aria-label={t`使用中`}>
+            <Icon icon={Check} size={20} color="positive" />
+          </View>
+        )}
       </Touchable>
       <IconButton
         testID="account-actions"

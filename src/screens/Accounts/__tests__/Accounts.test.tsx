@@ -241,7 +241,7 @@ test('after a reinstall, the keys still in the keychain are offered back', async
   await choose('鍵を確認')
   await screen.findByTestId('dormant-key')
   expect(useAccounts.getState().accounts).toEqual([])
-  await press(/に切り替える/)
+  await fireEvent.press(screen.getByHintText('このアカウントに切り替えます'))
   await screen.findByText(/に切り替えました/)
   expect(useAccounts.getState().accounts).toMatchObject([
     {pubkey: hinata.pubkey},
