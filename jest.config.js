@@ -20,11 +20,11 @@ const ESM = [
   'pure-rand',
 ].join('|')
 
-function project(displayName, platform, testMatch, setupFiles) {
+function project(platform, extensions) {
   const preset = require(`jest-expo/${platform}/jest-preset`)
   return {
-    displayName,
-    testMatch,
+    displayName: platform,
+    testMatch: [`<rootDir>/{src,sandbox,test}/**/*.test.${extensions}`],
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
     transform: {'\\.mjs$': preset.transform['\\.[jt]sx?$']},
@@ -40,27 +40,21 @@ function project(displayName, platform, testMatch, setupFiles) {
       `/node_modules/(?!(${ESM}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: ['./test/setup/device.js', ...setupFiles],
+    setupFiles: [
+      './test/setup/device.js',
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+      './test/setup/interface.js',
+    ],
     setupFilesAfterEnv: ['./test/setup/everyTest.js'],
   }
 }
 
-const INTERFACE = [
-  'react-native-gesture-handler/jestSetup',
-  '@shopify/flash-list/jestSetup',
-  './test/setup/interface.js',
-]
-const under = process.env.CORPUS_DIR
-  ? 'test/corpus/**'
-  : '{src,sandbox}/**/__tests__/**'
-
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: Math.min(4, require('node:os').availableParallelism()),
   workerIdleMemoryLimit: '1500MB',
-  projects: [
-    // `.test.ts` runs once; `.test.tsx` runs as each phone.
-    project('logic', 'ios', [`<rootDir>/${under}/*.test.ts`], []),
-    project('ios', 'ios', [`<rootDir>/${under}/*.test.tsx`], INTERFACE),
-    project('android', 'android', [`<rootDir>/${under}/*.test.tsx`], INTERFACE),
-  ],
+  filter: '<rootDir>/test/setup/pickSuite.js',
+  // Each project transforms every module anew, so plain `.test.ts` files run within the first.
+  projects: [project('ios', '{ts,tsx}'), project('android', 'tsx')],
 }
