@@ -30,7 +30,12 @@ export default defineConfig({
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ||
-        ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
+        [
+          'chromium-headless-shell',
+          'chromium',
+          'chromium-browser',
+          'google-chrome',
+        ]
           .map(onPath)
           .find(Boolean),
       // No name but loopback's resolves, whatever a page asks for.
