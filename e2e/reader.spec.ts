@@ -54,8 +54,6 @@ for (const [textSize, appearance] of [
     expect((await tablesOf(page)).flatMap(({faults}) => faults)).toEqual([])
     const {violations} = await new AxeBuilder({page})
       .include('[data-testid=article-body]')
-      // Hashtags and mentions stand out by their # and @, which the rule cannot know.
-      .disableRules('link-in-text-block')
       .analyze()
     expect(violations.map(({id, nodes}) => `${id} ${nodes[0].html}`)).toEqual(
       [],

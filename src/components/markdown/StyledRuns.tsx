@@ -24,11 +24,9 @@ function StyledRun({run, size}: {run: Run; size: FontSize}) {
   const styles = useStyles()
   const {follow} = use(ReadingContext)
   const {segment, bold, href} = run
-  // A hashtag or a mention has its own mark; other links must not rely on colour.
-  const isAddress = !!href || segment.type === 'url'
   const style = [
     run.italic && ITALIC,
-    isAddress && styles.link,
+    !!href && styles.link,
     run.struck && styles.struck,
     run.code && styles.code,
   ]

@@ -3,7 +3,12 @@ import FileX from 'lucide-react-native/icons/file-x'
 import {useEffect, useState} from 'react'
 
 import {Screen} from '#/components/Screen'
-import {BadLinkState, EmptyState, Skeleton} from '#/components/States'
+import {
+  BadLinkState,
+  EmptyState,
+  SignInState,
+  Skeleton,
+} from '#/components/States'
 import type {ScreenProps} from '#/lib/routes'
 import {readEventCode} from '#/nostr/codes'
 import type {Desk} from '#/state/drafts/desk'
@@ -34,6 +39,12 @@ export function EditorScreen({route}: ScreenProps<'ArticleEditor'>) {
   }, [session, draft, address, isBadLink, tries])
 
   if (desk) return <Editor desk={desk} />
+  if (!session.pubkey)
+    return (
+      <Screen title={t`記事を書く`}>
+        <SignInState />
+      </Screen>
+    )
   function retry() {
     session.loader.forget()
     setResult({})
