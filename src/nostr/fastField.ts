@@ -19,17 +19,18 @@ function mul(a: bigint, b: bigint): bigint {
 }
 
 function add(a: bigint, b: bigint): bigint {
-  let sum = a + b
-  if (sum >= P) sum -= P
-  return sum < P && sum >= ZERO ? sum : stock.create(sum)
+  const sum = a + b
+  if (sum < P) return sum >= ZERO ? sum : stock.create(sum)
+  const wrapped = sum - P
+  return wrapped < P ? wrapped : stock.create(sum)
 }
 
 function sub(a: bigint, b: bigint): bigint {
-  let difference = a - b
-  if (difference < ZERO) difference += P
-  return difference < P && difference >= ZERO
-    ? difference
-    : stock.create(difference)
+  const difference = a - b
+  if (difference >= ZERO)
+    return difference < P ? difference : stock.create(difference)
+  const wrapped = difference + P
+  return wrapped >= ZERO ? wrapped : stock.create(difference)
 }
 
 /** Squares `count` times, then multiplies by `factor`, which also finishes the reduction. */

@@ -35,8 +35,8 @@ const Curve = weierstrass(secp256k1.Point.CURVE(), {Fp: fastField})
 const {Fn} = Curve
 
 const WEIGHT_BYTES = 16
-/** Larger batches share more, but a forgery in one costs more to find. */
-const LARGEST_BATCH = 512
+/** Larger batches share more, but cost Hermes more in garbage collection, and a forgery more to find. */
+const LARGEST_BATCH = 128
 const MOST_CACHED_KEYS = 2048
 
 const tagHash = sha256(utf8ToBytes('BIP0340/challenge'))
