@@ -17,6 +17,7 @@ import {Age} from './Age'
 import {Avatar, Thumbnail} from './Avatar'
 import {PersonName} from './PersonName'
 import {Text} from './Text'
+import {TopicLink} from './TopicLink'
 import {Touchable, TouchableArea} from './Touchable'
 
 const MOST_TOPICS = 3
@@ -76,16 +77,7 @@ export const ArticleRow = memo(function ArticleRow({
       </Touchable>
       <View style={styles.topics}>
         {topics.map(tag => (
-          <Touchable
-            key={tag}
-            role="link"
-            feedback="fade"
-            onPress={() => go('Articles', {tag})}
-            style={styles.topic}>
-            <Text color="link" numberOfLines={1}>
-              {tag === SUMMARY_TOPIC ? t`まとめ記事` : `#${tag}`}
-            </Text>
-          </Touchable>
+          <TopicLink key={tag} tag={tag} />
         ))}
       </View>
     </TouchableArea>
@@ -112,10 +104,4 @@ const useStyles = themed(colors => ({
   main: {flexDirection: 'row', gap: space.md, minHeight: TOUCH},
   words: {flex: 1, gap: space.xs},
   topics: {flexDirection: 'row', gap: space.md},
-  topic: {
-    flexShrink: 1,
-    minHeight: TOUCH,
-    minWidth: TOUCH,
-    justifyContent: 'center',
-  },
 }))

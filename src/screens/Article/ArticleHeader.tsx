@@ -5,6 +5,7 @@ import {Avatar} from '#/components/Avatar'
 import {Figure} from '#/components/markdown/Figure'
 import {PersonName} from '#/components/PersonName'
 import {Text} from '#/components/Text'
+import {TopicLink} from '#/components/TopicLink'
 import {Touchable} from '#/components/Touchable'
 import {truncate} from '#/lib/text'
 import {formatDate} from '#/locale/dates'
@@ -13,7 +14,7 @@ import {personCode} from '#/nostr/codes'
 import type {NostrEvent} from '#/nostr/event'
 import {useClock} from '#/state/clock'
 import {go} from '#/state/navigation'
-import {HAIRLINE, radius, space, themed, TOUCH} from '#/theme'
+import {HAIRLINE, radius, space, themed} from '#/theme'
 
 /** The header is not virtualised, so what a stranger can put in it is bounded. */
 const MOST = {title: 300, summary: 1000, topics: 20}
@@ -62,16 +63,7 @@ export function ArticleHeader({event}: {event: NostrEvent}) {
         </Touchable>
         <View style={styles.topics}>
           {topics.map(tag => (
-            <Touchable
-              key={tag}
-              role="link"
-              feedback="fade"
-              onPress={() => go('Articles', {tag})}
-              style={styles.topic}>
-              <Text color="link" numberOfLines={1} style={styles.pill}>
-                {tag === SUMMARY_TOPIC ? t`まとめ記事` : `#${tag}`}
-              </Text>
-            </Touchable>
+            <TopicLink key={tag} tag={tag} style={styles.pill} />
           ))}
         </View>
       </View>
@@ -96,12 +88,6 @@ const useStyles = themed(colors => ({
   },
   names: {flex: 1},
   topics: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm},
-  topic: {
-    minHeight: TOUCH,
-    minWidth: TOUCH,
-    maxWidth: '100%',
-    justifyContent: 'center',
-  },
   pill: {
     overflow: 'hidden',
     paddingVertical: 6,
