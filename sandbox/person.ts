@@ -3,6 +3,7 @@ import {createHash} from 'node:crypto'
 import {npubEncode, nsecEncode} from 'nostr-tools/nip19'
 import {finalizeEvent, getPublicKey} from 'nostr-tools/pure'
 
+import {nowSeconds} from '#/lib/time'
 import type {NostrEvent, Template} from '#/nostr/event'
 
 export type Person = ReturnType<typeof person>
@@ -24,7 +25,7 @@ export function person(name: string) {
         kind: 1,
         content: '',
         tags: [],
-        created_at: Math.floor(Date.now() / 1000),
+        created_at: nowSeconds(),
       }
       return JSON.parse(
         JSON.stringify(finalizeEvent({...defaults, ...template}, secret)),

@@ -1,3 +1,4 @@
+import {nowSeconds} from '#/lib/time'
 import type {NostrEvent} from '#/nostr/event'
 
 import type {Site} from '../site'
@@ -11,14 +12,11 @@ import {posts} from './posts'
 
 const SCENES: Scene[] = [people, posts, articles, inbox, community, collections]
 
-export function stageFor(
-  {origin, relays}: Site,
-  epoch = Math.floor(Date.now() / 1000),
-): Stage {
+export function stageFor({origin, relays}: Site, epoch = nowSeconds()): Stage {
   return {
     origin,
     relay: relays[0]?.url ?? '',
-    now: Math.floor(Date.now() / 1000),
+    now: nowSeconds(),
     minutesAgo: minutes => epoch - Math.round(minutes * 60),
     picture: (kind, name) => `${origin}/sample/${kind}/${name}.png`,
   }
