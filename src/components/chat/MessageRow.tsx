@@ -7,22 +7,20 @@ import {answeredBy} from '#/nostr/channel'
 import type {NostrEvent} from '#/nostr/event'
 import {isMessage} from '#/nostr/family'
 import {findDeletions} from '#/nostr/lookups'
-import {openProfile} from '#/state/navigation'
 import {purposeOf} from '#/state/purpose'
 import {useEvent, useLookup} from '#/state/queries/events'
 import {useProfile} from '#/state/queries/profile'
 import {useSession} from '#/state/session'
 import {useVisibility} from '#/state/visibility'
-import {space, themed, TOUCH} from '#/theme'
+import {space, themed} from '#/theme'
 
 import {Age} from '../Age'
-import {Avatar} from '../Avatar'
 import {IconButton} from '../Button'
 import {PersonName} from '../PersonName'
 import {PostBody} from '../post/PostBody'
 import {showPostMenu} from '../post/postMenu'
+import {ProfileButton} from '../ProfileButton'
 import {Text} from '../Text'
-import {Touchable} from '../Touchable'
 import {Excerpt} from './Excerpt'
 
 export const MessageRow = memo(function MessageRow({
@@ -39,13 +37,7 @@ export const MessageRow = memo(function MessageRow({
   useLookup(findDeletions, event.id, purpose)
   return (
     <View testID="chat-message" style={styles.row}>
-      <Touchable
-        aria-label={t`${name}さんのプロフィールを開く`}
-        feedback="fade"
-        onPress={() => openProfile(event.pubkey)}
-        style={styles.avatar}>
-        <Avatar pubkey={event.pubkey} size={35} />
-      </Touchable>
+      <ProfileButton pubkey={event.pubkey} size={35} style={styles.avatar} />
       <View style={styles.main}>
         <View style={styles.byline}>
           <Text bold numberOfLines={1} style={styles.name}>
@@ -73,7 +65,7 @@ export const MessageRow = memo(function MessageRow({
 
 const useStyles = themed(colors => ({
   row: {flexDirection: 'row', paddingVertical: 6, paddingLeft: space.lg},
-  avatar: {width: TOUCH, height: TOUCH, paddingTop: space.xxs},
+  avatar: {paddingTop: space.xxs},
   main: {flex: 1, gap: space.xxs},
   byline: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
   name: {flexShrink: 1},

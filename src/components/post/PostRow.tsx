@@ -10,18 +10,17 @@ import {familyOf, isMessage} from '#/nostr/family'
 import {findDeletions} from '#/nostr/lookups'
 import {isRepost} from '#/nostr/repost'
 import {readThread} from '#/nostr/thread'
-import {openEvent, openProfile} from '#/state/navigation'
+import {openEvent} from '#/state/navigation'
 import {purposeOf, purposeOfKind} from '#/state/purpose'
 import {useEvent, useLookup} from '#/state/queries/events'
-import {useProfile} from '#/state/queries/profile'
 import {useRepostTarget} from '#/state/queries/thread'
-import {HAIRLINE, space, themed, TOUCH} from '#/theme'
+import {HAIRLINE, space, themed} from '#/theme'
 
-import {Avatar} from '../Avatar'
 import {Icon, type LucideIcon} from '../Icon'
 import {PersonName} from '../PersonName'
+import {ProfileButton} from '../ProfileButton'
 import {Text} from '../Text'
-import {Touchable, TouchableArea} from '../Touchable'
+import {TouchableArea} from '../Touchable'
 import {Byline} from './Byline'
 import {AbsentCard, FoundCard, useShown} from './EventCard'
 import {PostBody} from './PostBody'
@@ -70,7 +69,6 @@ function Post({
   credit,
 }: Props & {credit?: ReactNode}) {
   const styles = useStyles()
-  const {label: name} = useProfile(event.pubkey)
   const parent = inContext ? undefined : readThread(event)?.parent
   const open = () => openEvent(event)
   return (
@@ -81,13 +79,7 @@ function Post({
       {credit}
       <View style={styles.columns}>
         <View>
-          <Touchable
-            aria-label={t`${name}さんのプロフィールを開く`}
-            feedback="fade"
-            onPress={() => openProfile(event.pubkey)}
-            style={styles.avatar}>
-            <Avatar pubkey={event.pubkey} size={42} />
-          </Touchable>
+          <ProfileButton pubkey={event.pubkey} size={42} />
           {continued && <View style={styles.line} />}
         </View>
         <View style={styles.main}>
@@ -142,7 +134,6 @@ const useStyles = themed(colors => ({
   divided: {borderBottomWidth: HAIRLINE, borderColor: colors.divider},
   waiting: {paddingBottom: space.md},
   columns: {flexDirection: 'row', gap: space.sm},
-  avatar: {width: TOUCH, height: TOUCH},
   line: {
     flex: 1,
     width: 2,

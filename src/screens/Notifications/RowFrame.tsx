@@ -2,12 +2,10 @@ import {t} from '@lingui/core/macro'
 import type {ReactNode} from 'react'
 import {View} from 'react-native'
 
-import {Avatar} from '#/components/Avatar'
+import {ProfileButton} from '#/components/ProfileButton'
 import {Text} from '#/components/Text'
-import {Touchable, TouchableArea} from '#/components/Touchable'
+import {TouchableArea} from '#/components/Touchable'
 import type {Row} from '#/nostr/notificationDigest'
-import {openProfile} from '#/state/navigation'
-import {useProfile} from '#/state/queries/profile'
 import {HAIRLINE, radius, space, themed, TOUCH} from '#/theme'
 
 import {NoticeIcon} from './Headline'
@@ -45,16 +43,7 @@ export function RowFrame({row, continued, onPress, children}: Props) {
 }
 
 export function Face({pubkey}: {pubkey: string}) {
-  const {label: name} = useProfile(pubkey)
-  return (
-    <Touchable
-      aria-label={t`${name}さんのプロフィールを開く`}
-      feedback="fade"
-      onPress={() => openProfile(pubkey)}
-      style={useStyles().face}>
-      <Avatar pubkey={pubkey} size={35} />
-    </Touchable>
-  )
+  return <ProfileButton pubkey={pubkey} size={35} style={useStyles().face} />
 }
 
 /** Says in words what the tint says in colour. */
@@ -81,7 +70,7 @@ const useStyles = themed(colors => ({
     justifyContent: 'center',
   },
   main: {flex: 1},
-  face: {width: TOUCH, height: TOUCH, justifyContent: 'center'},
+  face: {justifyContent: 'center'},
   mark: {
     paddingHorizontal: space.sm,
     paddingVertical: 1,
