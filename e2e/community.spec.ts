@@ -297,7 +297,7 @@ test('the journal shows a member’s posts by local day, and a whole month past 
   await expect(button(page, '次の月')).toBeDisabled()
 
   await button(page, '前の月').click()
-  await expect(shown(page, 'journal-day')).toContainText('520件', {
+  await expect(shown(page, 'journal-day')).toHaveText([/520件/], {
     timeout: 40_000,
   })
   await button(page, '前の月').click()
