@@ -128,6 +128,10 @@ module.exports = [
             'MemberExpression[property.name=/^(toSorted|Segmenter|PluralRules|RelativeTimeFormat)$/]',
           message: 'Hermes lacks this.',
         },
+        {
+          selector: 'JSXAttribute[name.name="keyboardDismissMode"]',
+          message: 'Spread BESIDE_KEYBOARD from platform/keyboard.',
+        },
       ],
     },
   },

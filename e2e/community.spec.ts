@@ -97,6 +97,32 @@ test('a reader’s room opens at the newest message, pages back, and keeps its p
   await expect(shownText(page, '第0話')).toBeInViewport()
 })
 
+test('arriving and sent messages leave the focus in the send box', async ({
+  app,
+  page,
+  site,
+}) => {
+  const room = channel('部屋')
+  const history = Array.from({length: 30}, (_, n) =>
+    message(room, `第${n}話`, now() - 100 + n),
+  )
+  site.seed([room, ...history])
+  await app.open(roomPath(room), {as: hinata})
+  await expect(shownText(page, '第29話')).toBeInViewport()
+  const box = shown(page, 'chat-text')
+  await box.click()
+  await page.keyboard.insertText('書きかけ')
+  site.seed([message(room, '割り込み', now())])
+  await expect(shownText(page, '割り込み')).toBeInViewport()
+  await expect(box).toBeFocused()
+
+  await page.keyboard.insertText('の続き')
+  await page.keyboard.press('Enter')
+  const sent = shown(page, 'chat-message').filter({hasText: '書きかけの続き'})
+  await expect(sent).toBeInViewport()
+  await expect(box).toBeFocused()
+})
+
 test('the send box waits for the IME, and loses nothing when sending fails', async ({
   app,
   context,

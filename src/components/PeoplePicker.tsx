@@ -9,6 +9,7 @@ import {isDefined, unique} from '#/lib/collections'
 import {fold} from '#/lib/text'
 import {readPersonCode} from '#/nostr/codes'
 import {profileAddress, readProfile} from '#/nostr/profile'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import {useFollows} from '#/state/queries/follows'
 import {useProfile} from '#/state/queries/profile'
 import {useUserSearch} from '#/state/queries/search'
@@ -117,8 +118,7 @@ export function PeoplePicker({selected, onToggle}: Props) {
           <View style={{paddingBottom: bottom}}>{footer()}</View>
         }
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...BESIDE_KEYBOARD}
       />
     </View>
   )

@@ -12,6 +12,7 @@ import {
 import {RefreshControl, StyleSheet, View} from 'react-native'
 
 import {type NostrEvent, referenceOf} from '#/nostr/event'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import type {TimelineResult} from '#/state/queries/timeline'
 import {space, useColors} from '#/theme'
 
@@ -110,8 +111,7 @@ export function TimelineList<Item>({
         onScroll={({nativeEvent}) =>
           setScrolled(nativeEvent.contentOffset.y > AT_TOP)
         }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...BESIDE_KEYBOARD}
         onEndReachedThreshold={2}
         onEndReached={() => {
           end.current = {count: items.length, pages: 0}

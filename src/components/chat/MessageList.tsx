@@ -5,6 +5,7 @@ import {type RefObject, useEffect, useRef} from 'react'
 import {ScrollView, StyleSheet, View} from 'react-native'
 
 import type {NostrEvent} from '#/nostr/event'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import type {TimelineResult} from '#/state/queries/timeline'
 
 import {Boundary} from '../Boundary'
@@ -79,7 +80,7 @@ export function MessageList({timeline, messages, list}: Props) {
   return (
     <View style={styles.fill} onLayout={keepEndInView}>
       {messages.length === 0 ? (
-        <ScrollView keyboardDismissMode="on-drag">
+        <ScrollView {...BESIDE_KEYBOARD}>
           <NoMessages timeline={timeline} />
         </ScrollView>
       ) : (
@@ -107,8 +108,7 @@ export function MessageList({timeline, messages, list}: Props) {
           maintainVisibleContentPosition={FOLLOW_THE_END}
           onStartReached={timeline.loadOlder}
           onStartReachedThreshold={0.5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...BESIDE_KEYBOARD}
         />
       )}
     </View>

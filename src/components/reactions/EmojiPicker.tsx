@@ -13,6 +13,7 @@ import {
   type Reaction,
   textReaction,
 } from '#/nostr/reaction'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import {go} from '#/state/navigation'
 import {type CloseSheet, showSheet} from '#/state/overlays'
 import {useCustomEmoji} from '#/state/queries/emoji'
@@ -113,8 +114,7 @@ function EmojiPicker({
       <FlashList
         data={rows}
         getItemType={row => typeof row}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...BESIDE_KEYBOARD}
         maintainVisibleContentPosition={{disabled: true}}
         ListEmptyComponent={
           <Text color="secondary" leading="post" style={styles.title}>

@@ -20,6 +20,7 @@ import {
 import {Tabs} from '#/components/Tabs'
 import {parseContent} from '#/nostr/content'
 import {referenceOf} from '#/nostr/event'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import {openCode} from '#/state/navigation'
 import {type Search, useSearch} from '#/state/queries/search'
 import {space} from '#/theme'
@@ -92,8 +93,7 @@ export function SearchScreen() {
           data={search.events}
           keyExtractor={referenceOf}
           maintainVisibleContentPosition={{disabled: true}}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          {...BESIDE_KEYBOARD}
           ListEmptyComponent={<NoResults {...search} />}
           renderItem={({item}) => (
             <Boundary resetKey={item}>

@@ -19,6 +19,7 @@ import {titleOf} from '#/nostr/family'
 import {Kind} from '#/nostr/kinds'
 import {type Mute, normalizeWord} from '#/nostr/mutes'
 import {contentWarningOf} from '#/nostr/note'
+import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import {setMuted, useMutes} from '#/state/lists'
 import {attempt} from '#/state/overlays'
 import {useEvent} from '#/state/queries/events'
@@ -142,8 +143,7 @@ export function MutesScreen() {
         keyExtractor={value => value}
         renderItem={({item}) => <MuteRow type={type} value={item} />}
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        {...BESIDE_KEYBOARD}
         ListHeaderComponent={
           <>
             {unreadable && (
