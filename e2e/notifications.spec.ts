@@ -182,7 +182,8 @@ for (const [timezoneId, lastSecond] of [
       site,
     }) => {
       const time = Date.parse(lastSecond)
-      await page.clock.setFixedTime(time)
+      // The clock must run: a frozen one would hold back every debounced redraw.
+      await page.clock.setSystemTime(time - 600_000)
       site.seed([reaction(mio, post, '+', {created_at: time / 1000 - 3600})])
       let answer
       const asked = new Promise(resolve => (answer = resolve))
@@ -202,7 +203,7 @@ for (const [timezoneId, lastSecond] of [
       await expect(group).toContainText('新作のプリン')
 
       await expect(shown(page, 'notification-day')).toHaveText('今日')
-      await page.clock.setFixedTime(time + 1000)
+      await page.clock.setSystemTime(time + 1000)
       await expect(shown(page, 'notification-day')).toHaveText('昨日')
     })
   })
