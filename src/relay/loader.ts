@@ -1,9 +1,12 @@
-import {getOrCreate} from '#/lib/collections'
+import {getOrCreate, unique} from '#/lib/collections'
 import {Signal} from '#/lib/signal'
+import {halveByAnswer} from '#/nostr/crowdedFilter'
+import type {NostrEvent} from '#/nostr/event'
+import {compileFilters, type Filter, splitFilter} from '#/nostr/filter'
 import type {Lookup} from '#/nostr/lookups'
 
 import type {Outcome} from './connection'
-import type {RelayPool} from './pool'
+import {type RelayPool, waitAtMost} from './pool'
 
 type Batch = {keys: Map<Lookup, Set<string>>; done: Promise<Outcome>}
 type Result = {at: number; done: Promise<Outcome>}
@@ -80,9 +83,32 @@ export class Loader {
       const filters = [...keys].flatMap(([lookup, wanted]) =>
         lookup([...wanted]),
       )
-      const {complete} = await this.pool.query(relays, filters)
-      return complete.length > 0 ? 'complete' : 'partial'
+      let best: Outcome = 'partial'
+      await waitAtMost(
+        this.pool.timing.page,
+        unique(relays).map(async relay => {
+          if ((await this.ask(relay, filters)) === 'complete') best = 'complete'
+        }),
+      )
+      return best
     })
     return {keys, done}
+  }
+
+  /** A filter that reached the relay's cap is asked again in halves, so that a popular post crowds out no other. */
+  private async ask(relay: string, filters: Filter[]): Promise<Outcome> {
+    const events = new Set<NostrEvent>()
+    const outcome = await this.pool.ask(relay, filters, {
+      onEvent: event => events.add(event),
+    })
+    const cap = this.pool.limitsOf(relay).results
+    if (events.size >= cap) {
+      const halves = filters.flatMap(splitFilter).flatMap(filter => {
+        const answer = [...events].filter(compileFilters([filter]))
+        return answer.length >= cap ? halveByAnswer(filter, answer) : []
+      })
+      void this.ask(relay, halves)
+    }
+    return outcome
   }
 }

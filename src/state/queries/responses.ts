@@ -5,7 +5,7 @@ import {addressOf, newestFirst, type NostrEvent} from '#/nostr/event'
 import type {Filter} from '#/nostr/filter'
 import {findDeletions, findEvents, type Lookup} from '#/nostr/lookups'
 import {profileAddress} from '#/nostr/profile'
-import {reactionOf} from '#/nostr/reaction'
+import {isReaction, reactionOf} from '#/nostr/reaction'
 import {isRepost} from '#/nostr/repost'
 import {
   findOwnMarks,
@@ -16,6 +16,7 @@ import {
 } from '#/nostr/responses'
 import {type Tally, tallyReactions} from '#/nostr/tally'
 import {readTarget} from '#/nostr/target'
+import {DEFAULT_LIMITS} from '#/relay/limits'
 import {fetchAll} from '#/relay/pager'
 
 import {type Mark, REPOST, useWishes, type Wishes} from '../marks'
@@ -87,10 +88,15 @@ export type Counts = {
   /** People, each once. */
   reposts: number
   replies: number
+  /** A row asks each relay once, so counts that fill an answer may be higher. */
+  capped: {reactions: boolean; repostsAndReplies: boolean}
   /** What the user has put on the event, confirmed or not. */
   own: ReadonlySet<Mark>
   wishes: Wishes
 }
+
+const fillsAnswer = (events: NostrEvent[]) =>
+  new Set(events).size >= DEFAULT_LIMITS.results
 
 /** An event's reactions, reposts and replies, fetched with those of the other visible rows. */
 export function useCounts(event: NostrEvent, purpose: Purpose): Counts {
@@ -120,11 +126,17 @@ export function useCounts(event: NostrEvent, purpose: Purpose): Counts {
       ...reposts.map(e => ({pubkey: e.pubkey, reaction: REPOST})),
     ].filter(item => item.pubkey !== pubkey || !wishes.has(item.reaction))
     const marks = [...wished, ...confirmed]
+    // Muted responses took their place in the answer too.
+    const answer = namesOf(event).flatMap(name => pool.store.responsesTo(name))
     return {
       tally: tallyReactions(marks.filter(item => item.reaction !== REPOST)),
       reposts: tallyReactions(marks.filter(item => item.reaction === REPOST))
         .people.length,
       replies: replies.length,
+      capped: {
+        reactions: fillsAnswer(answer.filter(isReaction)),
+        repostsAndReplies: fillsAnswer(answer.filter(e => !isReaction(e))),
+      },
       own: new Set(marks.flatMap(m => (m.pubkey === pubkey ? m.reaction : []))),
       wishes,
     }
