@@ -5,6 +5,14 @@ export type RelayUrlProblem =
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
 const HOST = /^([\p{L}\p{N}_-]+\.)+[\p{L}\p{N}-]+$|^\[[\da-f:]+\]$/u
+const PATH = /^([\w.~!$&'()*+,;=:@/?-]|%[\da-f]{2})*$/i
+
+/** Android refuses some addresses that `URL` takes, off the JS thread, and the app dies of it. */
+const isDiallable = ({hostname, port, pathname, search}: URL) =>
+  port !== '0' &&
+  hostname.length <= 253 &&
+  hostname.split('.').every(label => label.length > 0 && label.length <= 63) &&
+  PATH.test(pathname + search)
 
 /** Gives every spelling of a relay's address one form, or says why it is none. */
 export function parseRelayUrl(
@@ -32,6 +40,7 @@ export function parseRelayUrl(
     if (!HOST.test(url.hostname)) return {problem: 'host'}
     if (url.protocol === 'ws:') return {problem: 'insecure'}
   }
+  if (!isDiallable(url)) return {problem: 'malformed'}
   const path = url.pathname.replace(/\/+$/, '')
   return {url: `${url.protocol}//${url.host.toLowerCase()}${path}${url.search}`}
 }

@@ -79,7 +79,9 @@ export class Socket {
     const {ws} = this
     if (!ws) return
     this.ws = undefined
-    ws.onopen = ws.onmessage = ws.onerror = ws.onclose = null
+    ws.onmessage = ws.onerror = ws.onclose = null
+    // Android ignores `close` on a socket that is still connecting.
+    ws.onopen = () => ws.close()
     ws.close()
   }
 

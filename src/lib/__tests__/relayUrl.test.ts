@@ -45,6 +45,21 @@ describe.each([
     expect(accepted).toBeGreaterThan(1000)
   })
 
+  test.each([
+    ...[...'|[]%'].map(odd => `yabu.me/a${odd}z`),
+    ...[...'|^`{}\\'].map(odd => `yabu.me/?a${odd}z`),
+    'yabu.me:0',
+    `${'a'.repeat(64)}.jp`,
+    `${'a.'.repeat(127)}jp`,
+  ])("%s, which Android's socket dies of, is malformed", text =>
+    expect(parseRelayUrl(text)).toEqual({problem: 'malformed'}),
+  )
+
+  test('a path and a query are kept', () => {
+    const url = 'wss://filter.example/npub1a/%E3%81%82?broadcast=true&a=b,c'
+    expect(parseRelayUrl(url)).toEqual({url})
+  })
+
   test.each(['Yabu.ME', ' WSS://yabu.me:443// ', 'ｗｓｓ：・・ｙａｂｕ。ｍｅ'])(
     '%s is wss://yabu.me',
     text => expect(parseRelayUrl(text)).toEqual({url: 'wss://yabu.me'}),
