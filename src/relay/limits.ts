@@ -1,5 +1,7 @@
 import {z} from 'zod'
 
+import {byteLength} from '#/lib/text'
+
 export type Limits = {
   subscriptions: number
   results: number
@@ -12,6 +14,9 @@ export const DEFAULT_LIMITS: Limits = {
   results: 500,
   messageBytes: Infinity,
 }
+
+export const fits = (message: unknown[], {messageBytes}: Limits): boolean =>
+  byteLength(JSON.stringify(message)) <= messageBytes
 
 const figure = z.number().int().positive().catch(Infinity)
 const relayDocument = z.object({
