@@ -89,6 +89,40 @@ test('typing survives a reload, going back at once, and being offline', async ({
   await expect(shown(page, 'draft-row')).toHaveCount(0)
 })
 
+test('the last key is kept when the app is hidden, and a tab asks before closing on it', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install()
+  await app.open('/articles/edit', {as: hinata})
+  const body = field(page, '本文')
+  const saves = () =>
+    page.evaluate(() =>
+      Object.entries(localStorage).find(([key]) => key.includes('/draft/')),
+    )
+  await body.click()
+  // No timer runs from here on, so only the first key is saved by itself.
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await page.keyboard.insertText('一')
+  await expect.poll(saves).toBeDefined()
+  const first = await saves()
+  await page.keyboard.insertText('二')
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  )
+  await expect.poll(saves).not.toEqual(first)
+
+  await page.keyboard.insertText('三')
+  const asked = page.waitForEvent('dialog')
+  await page.close({runBeforeUnload: true})
+  await (await asked).dismiss()
+  await page.clock.resume()
+  await expect(shown(page, 'draft-state')).toHaveText('この端末に保存済み')
+  page.on('dialog', dialog => dialog.dismiss())
+  await page.reload()
+  await expect(body).toHaveValue('一二三')
+})
+
 test('a refused article keeps its draft until the retry is accepted', async ({
   app,
   page,

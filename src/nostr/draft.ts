@@ -1,9 +1,11 @@
 import {z} from 'zod'
 
+import {unique} from '#/lib/collections'
 import {parseJson} from '#/lib/text'
 
 import {type ArticleFields, articleTemplate, readArticle} from './article'
 import {
+  isNewer,
   makeAddress,
   type NostrEvent,
   parseAddress,
@@ -146,18 +148,51 @@ export const holdsArticle = (event: NostrEvent): boolean =>
 export const isSealed = (draft: NostrEvent): boolean =>
   !isLegacyDraft(draft) || /^[\w+/=]+\?iv=[\w+/=]{24}$/.test(draft.content)
 
-/** `sealed` is the encrypted manuscript. There is no `expiration`: it would destroy the draft. */
+/** Lists the versions that a draft was written after reading, by the starts of their ids. */
+const SEEN = 'seen'
+/** Relays allow a tag 1,024 bytes. */
+const MOST_SEEN = 100
+const markOf = (id: string) => id.slice(0, 8)
+const marksIn = (draft: NostrEvent | undefined): string[] =>
+  (draft && tagValue(draft, SEEN)?.match(/\b[\da-f]{8}\b/g)) ?? []
+
+/**
+ * True if `version`, saved by this app, was replaced by someone who may never have read it.
+ * Other clients do not say what they read, so only their deletions are trusted.
+ */
+export function replacedUnseen(version: NostrEvent, by: NostrEvent): boolean {
+  const isOurs = (draft: NostrEvent) => tagValue(draft, SEEN) !== undefined
+  return (
+    isNewer(by, version) &&
+    holdsArticle(version) &&
+    isOurs(version) &&
+    (isOurs(by) || holdsArticle(by)) &&
+    !marksIn(by).includes(markOf(version.id))
+  )
+}
+
+/**
+ * `sealed` is the encrypted manuscript, which follows `previous` and the `known` versions.
+ * There is no `expiration`: it would destroy the draft.
+ */
 export const draftTemplate = (
   address: string,
   sealed: string,
-  created_at: number,
+  now: number,
+  {previous, known}: {previous?: NostrEvent; known: readonly string[]},
 ): Template => ({
   kind: Kind.Draft,
-  created_at,
+  created_at: stampAfter(previous, now),
   content: sealed,
   tags: [
     ['d', parseAddress(address)?.d ?? ''],
     ['k', String(Kind.Article)],
+    [
+      SEEN,
+      unique([...marksIn(previous), ...known.map(markOf)])
+        .slice(-MOST_SEEN)
+        .join(' '),
+    ],
   ],
 })
 
@@ -169,7 +204,8 @@ export const blankDraftTemplate = (draft: NostrEvent, now: number): Template =>
   draftTemplate(
     draftAddress(draft.pubkey, tagValue(draft, 'd') ?? ''),
     '',
-    stampAfter(draft, now - YEAR),
+    now - YEAR,
+    {previous: draft, known: [draft.id]},
   )
 
 export const draftsFilter = (pubkey: string): Filter => ({

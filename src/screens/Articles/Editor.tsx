@@ -30,8 +30,23 @@ const describeKeeping = (kept: DeskState['kept']) =>
     nowhere: t`保存できていません`,
   })[kept]
 
+const CALM_MS = 500
+
+/** Stays 「保存中…」 while typing goes on, instead of flickering with each save. */
+function useCalmKeeping(kept: DeskState['kept']) {
+  const [isTyping, setTyping] = useState(false)
+  if (kept === 'saving' && !isTyping) setTyping(true)
+  useEffect(() => {
+    if (kept === 'saving') return
+    const timer = setTimeout(() => setTyping(false), CALM_MS)
+    return () => clearTimeout(timer)
+  }, [kept])
+  return isTyping && kept === 'device' ? 'saving' : kept
+}
+
 export function Editor({desk}: {desk: Desk}) {
   const {kept, failure} = useDesk(desk)
+  const keeping = useCalmKeeping(kept)
   const {control, handleSubmit, subscribe} = useForm({
     defaultValues: toForm(desk.opened),
     resolver: zodResolver(articleSchema()),
@@ -104,7 +119,7 @@ export function Editor({desk}: {desk: Desk}) {
           size={12}
           color={kept === 'nowhere' ? 'negative' : 'secondary'}
           style={styles.fill}>
-          {describeKeeping(kept)}
+          {describeKeeping(keeping)}
         </Text>
         <Button
           testID="draft-save"

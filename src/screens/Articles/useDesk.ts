@@ -10,11 +10,14 @@ import {AppState} from 'react-native'
 
 import type {ScreenProps} from '#/lib/routes'
 import {eventCode, referenceCode} from '#/nostr/codes'
+import {guardClosing} from '#/platform/closing'
 import type {Desk, DeskState} from '#/state/drafts/desk'
 import {retireDraftOf} from '#/state/drafts/relayDrafts'
 import {confirm} from '#/state/overlays'
 import {useStored} from '#/state/queries/events'
 import {useSession} from '#/state/session'
+
+const isUnsaved = ({kept}: DeskState) => kept === 'saving' || kept === 'nowhere'
 
 /** Ties an open article to its screen: saving on the way out, and moving on once it is published. */
 export function useDesk(desk: Desk): DeskState {
@@ -22,12 +25,17 @@ export function useDesk(desk: Desk): DeskState {
   const navigation = useNavigation<ScreenProps<'ArticleEditor'>['navigation']>()
   const state = useSyncExternalStore(desk.changed.listen, () => desk.state)
   const isOnTop = useIsFocused()
-  const {kept, localId, address, publishedAs} = state
+  const {localId, address, publishedAs} = state
 
   useEffect(() => {
     const appState = AppState.addEventListener('change', () => desk.flush())
+    const stopGuarding = guardClosing(() => {
+      void desk.flush()
+      return isUnsaved(desk.state)
+    })
     return () => {
       appState.remove()
+      stopGuarding()
       void desk.flush()
     }
   }, [desk])
@@ -35,8 +43,7 @@ export function useDesk(desk: Desk): DeskState {
   const article = useStored(publishedAs, store =>
     publishedAs ? store.get(publishedAs) : undefined,
   )
-  const unsaved = !article && (kept === 'saving' || kept === 'nowhere')
-  usePreventRemove(unsaved, async ({data}) => {
+  usePreventRemove(!article && isUnsaved(state), async ({data}) => {
     const question = {
       title: t`保存せずに閉じますか？`,
       body: t`この端末に保存できなかったため、変更は失われます。`,
@@ -49,11 +56,10 @@ export function useDesk(desk: Desk): DeskState {
 
   // So that reloading a browser's page comes back to this text.
   useEffect(() => {
-    if (kept === 'saving' || kept === 'nowhere') return
     if (localId) navigation.setParams({draft: localId, code: undefined})
     else if (address)
       navigation.setParams({draft: undefined, code: referenceCode(address)})
-  }, [navigation, kept, localId, address])
+  }, [navigation, localId, address])
 
   useEffect(() => {
     if (!article) return

@@ -1,5 +1,4 @@
 import {t} from '@lingui/core/macro'
-import debounce from 'lodash.debounce'
 
 import {UserError} from '#/lib/errors'
 import {randomId} from '#/lib/randomId'
@@ -21,7 +20,7 @@ import {
   revise,
   wasPublished,
 } from '#/nostr/draft'
-import {addressOf, type NostrEvent, stampAfter} from '#/nostr/event'
+import {addressOf, type NostrEvent} from '#/nostr/event'
 
 import {describeError} from '../errors'
 import {assertAnswered, confirmOverwrite, fetchNewest} from '../newest'
@@ -29,6 +28,7 @@ import {pendingTable, publish, signForSending, writeRelays} from '../publish'
 import {describeRefusal} from '../refusals'
 import {assertNoSecret} from '../secretGuard'
 import {type Session, signerOf} from '../session'
+import {createAutosave} from './autosave'
 import {eraseOrigin, fetchDraft} from './relayDrafts'
 import {
   keepCopy,
@@ -37,8 +37,6 @@ import {
   removeIfUnchanged,
 } from './tables'
 
-const PAUSE_MS = 400
-const LONGEST_UNSAVED_MS = 2000
 /** A send that got no answer may still have arrived, so this many earlier versions stay known. */
 const MOST_KNOWN = 50
 
@@ -66,9 +64,7 @@ export class Desk {
   private written: ArticleFields
   private row: Omit<LocalDraft, 'sealed' | 'savedAt'> & {sealed?: string}
   private readonly inTurn = createSerialRunner()
-  private readonly saveSoon = debounce(() => void this.flush(), PAUSE_MS, {
-    maxWait: LONGEST_UNSAVED_MS,
-  })
+  private readonly saveSoon = createAutosave(() => this.flush())
 
   constructor(
     private readonly session: Session,
@@ -127,20 +123,22 @@ export class Desk {
       (continues && origin.address) || draftAddress(session.owner, randomId())
     const event = await signForSending(
       session,
-      draftTemplate(address, sealed, stampAfter(previous, nowSeconds())),
+      draftTemplate(address, sealed, nowSeconds(), {
+        previous,
+        known: origin.known,
+      }),
     )
     const known = [...origin.known, event.id].slice(-MOST_KNOWN)
     await this.write({address, known})
     const receipt = await session.pool.publish(event, relays)
     if (!receipt.accepted)
       throw new UserError(`${describeRefusal(receipt.verdicts)}。`)
-    await keepCopy(event)
-    await this.inTurn(async () => {
-      if (this.fields !== fields) return
-      await removeIfUnchanged(session.owner, {id: this.row.id, sealed})
-      if (this.fields === fields)
-        this.report({kept: 'relays', localId: undefined, address})
-    })
+    if (!(await this.handOver(event, fields))) {
+      // Another device saved at the same moment and won.
+      await this.write({address: undefined, known: []})
+      await this.saveDraft()
+      return true
+    }
     if (!continues && !diverged)
       await eraseOrigin(session, origin).catch(() => {})
     return diverged
@@ -182,8 +180,21 @@ export class Desk {
     throw new UserError(failure ? `${failure}。` : t`公開できませんでした。`)
   }
 
+  /** Lets an accepted draft stand for the local one. False if it has been replaced already. */
+  private handOver(event: NostrEvent, fields: ArticleFields) {
+    return this.inTurn(async () => {
+      if (this.fields !== fields) return keepCopy(event)
+      const {id, address} = this.row
+      if (!(await keepCopy(event, {id, sealed: event.content}))) return false
+      // Should this version be replaced unseen, it comes back under this id, and typing goes on in it.
+      this.row = {...this.row, id: event.id}
+      if (this.fields === fields)
+        this.report({kept: 'relays', localId: undefined, address})
+      return true
+    })
+  }
+
   private write(change: Partial<LocalDraft> = {}) {
-    this.saveSoon.cancel()
     return this.inTurn(async () => {
       const {fields} = this
       try {

@@ -16,10 +16,12 @@ import {
 } from './tables'
 
 /** The newest version of a relay draft, counting this device's copy. */
-export function fetchDraft(session: Session, address: string) {
+export async function fetchDraft(session: Session, address: string) {
   const copy = draftCopies.get(session.owner, address)
   if (copy) session.pool.store.add(copy)
-  return fetchNewest(session, address, 'article')
+  const found = await fetchNewest(session, address, 'article')
+  if (copy && found.event) await keepCopy(found.event)
+  return found
 }
 
 async function erase(session: Session, draft: NostrEvent): Promise<void> {

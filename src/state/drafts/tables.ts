@@ -1,12 +1,13 @@
 import {z} from 'zod'
 
-import {holdsArticle} from '#/nostr/draft'
+import {holdsArticle, replacedUnseen} from '#/nostr/draft'
 import {
   isNewer,
   type NostrEvent,
   type Reference,
   referenceOf,
 } from '#/nostr/event'
+import {withLock} from '#/platform/sharedStorage'
 
 import {defineTable, type Owner} from '../storage/records'
 import {eventSchema} from '../storage/schemas'
@@ -32,11 +33,6 @@ export const localDrafts = defineTable('draft', localSchema)
 /** By address, the newest known version of each relay draft that this device saved or opened. */
 export const draftCopies = defineTable('draftCopy', eventSchema)
 
-export const keepCopy = (draft: NostrEvent): Promise<void> =>
-  draftCopies.update(draft.pubkey, referenceOf(draft), copy =>
-    isNewer(draft, copy) ? draft : copy,
-  )
-
 /** Removes a row unless it has been written to since it was read. */
 export const removeIfUnchanged = (
   owner: Owner,
@@ -45,6 +41,39 @@ export const removeIfUnchanged = (
   localDrafts.update(owner, id, row =>
     row?.sealed === sealed ? undefined : row,
   )
+
+/** Makes a version that relays no longer hold a local draft, unless one already continues it. */
+async function rescue(version: NostrEvent): Promise<void> {
+  const {id, pubkey, content, created_at} = version
+  if (localDrafts.all(pubkey).some(({known}) => known.includes(id))) return
+  await localDrafts.put(pubkey, id, {
+    id,
+    sealed: content,
+    savedAt: created_at,
+    address: referenceOf(version),
+    known: [id],
+  })
+}
+
+/**
+ * Keeps the newest version of a relay draft, and the text of one that it replaced unseen.
+ * The local draft that it was `madeFrom` goes, unless the answer is false: it has itself been replaced unseen.
+ */
+export const keepCopy = (
+  draft: NostrEvent,
+  madeFrom?: Pick<LocalDraft, 'id' | 'sealed'>,
+): Promise<boolean> =>
+  withLock('drafts', async () => {
+    const [owner, address] = [draft.pubkey, referenceOf(draft)]
+    const copy = draftCopies.get(owner, address)
+    if (copy && replacedUnseen(draft, copy)) return false
+    if (copy && replacedUnseen(copy, draft)) await rescue(copy)
+    await draftCopies.update(owner, address, stored =>
+      isNewer(draft, stored) ? draft : stored,
+    )
+    if (madeFrom) await removeIfUnchanged(owner, madeFrom)
+    return true
+  })
 
 export type DraftEntry = {
   key: string

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native'
 import {useQuery} from '@tanstack/react-query'
 import {useEffect, useMemo} from 'react'
 
@@ -68,5 +69,8 @@ export function useManuscript(entry: DraftEntry) {
     queryKey: ['manuscript', entry.key, entry.local?.sealed.slice(0, 32)],
     queryFn: async () => (await readDraft(session, entry)) ?? null,
     staleTime: Infinity,
+    // Beneath the editor, each automatic save would otherwise be decrypted again and kept.
+    enabled: useIsFocused(),
+    gcTime: 0,
   })
 }

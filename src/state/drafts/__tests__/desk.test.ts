@@ -8,12 +8,13 @@ import {publishVersion} from '#/state/newest'
 import {useOnline} from '#/state/online'
 import {useOverlays} from '#/state/overlays'
 import {pendingTable} from '#/state/publish'
+import {closeSession} from '#/state/session'
 import {cast} from '#sandbox/sample/cast'
 import {eventually, startRelay, startSession} from '#test/world'
 
 import {openDesk} from '../open'
-import {deleteDraft, retireDraftOf} from '../relayDrafts'
-import {draftCopies, listDrafts, localDrafts} from '../tables'
+import {deleteDraft, fetchDraft, retireDraftOf} from '../relayDrafts'
+import {draftCopies, keepCopy, listDrafts, localDrafts} from '../tables'
 
 const me = cast.hinata
 const key = nip44.getConversationKey(me.secret, me.pubkey)
@@ -99,6 +100,7 @@ test('a saved draft follows NIP-37, and opens offline although the relay lost it
   expect(draft.tags).toEqual([
     ['d', expect.any(String)],
     ['k', '30023'],
+    ['seen', relay.published[0].id.slice(0, 8)],
   ])
   expect(unseal(draft)).toMatchObject({kind: 30023, content: '二稿'})
   expect(onDevice()).toEqual([])
@@ -159,6 +161,117 @@ test('a draft changed here and elsewhere is listed twice, and saved as two', asy
   ])
   expect(await desk.saveDraft()).toBe(true)
   expect(onRelay(relay)).toEqual(['あちら', 'こちら'])
+})
+
+describe('two devices', () => {
+  /** Runs `act` on a device that holds what this one does now, while this one is off. */
+  async function elsewhere(act) {
+    const rows = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())
+    await act(await startSession())
+    await closeSession()
+    await AsyncStorage.clear()
+    await AsyncStorage.multiSet(rows)
+    return startSession()
+  }
+
+  /** Here is 「最初」, and the `rival` that another device made of it, which has not reached the relay yet. */
+  async function race(act) {
+    const {session, relay} = await start()
+    await (await write(session, '最初')).saveDraft()
+    const [first] = relay.events
+    const target = {address: referenceOf(first)}
+    let rival
+    relay.switches.intercept = ([type, event], reply) =>
+      type === 'EVENT' && ((rival = event), reply(['OK', event.id, true]), true)
+    const here = await elsewhere(async there => {
+      await act(there, target, first)
+      await eventually(() => expect(rival).toBeDefined())
+    })
+    relay.switches.intercept = undefined
+    rival = me.sign({...rival, created_at: nowSeconds() + 60})
+    return {session: here, relay, target, rival}
+  }
+  const edit = async (session, target) =>
+    (await write(session, 'あちら', target)).saveDraft()
+  const remove = (session, _, draft) =>
+    deleteDraft(session, listDrafts([], [draft])[0])
+
+  test.each([
+    ['save', edit, ['あちら']],
+    ['deletion', remove, []],
+  ])(
+    'a version that loses to a %s made at the same moment is kept, once',
+    async (_, act, theirs) => {
+      const {session, relay, target, rival} = await race(act)
+      await (await write(session, 'こちら', target)).saveDraft()
+      relay.seed([rival])
+      expect([onRelay(relay), onDevice()]).toEqual([theirs, []])
+
+      const later = await startSession()
+      await fetchDraft(later, target.address)
+      await fetchDraft(later, target.address)
+      expect(onDevice()).toEqual(['こちら'])
+      const [{id}] = localDrafts.all(me.pubkey)
+      await (await openDesk(later, {localId: id})).saveDraft()
+      expect([onRelay(relay), onDevice()]).toEqual([[...theirs, 'こちら'], []])
+    },
+  )
+
+  test('the winner arrives before the answer: the text becomes a second draft', async () => {
+    const {session, relay, target, rival} = await race(edit)
+    const desk = await write(session, 'こちら', target)
+    relay.switches.intercept = ([type, event], reply) => {
+      if (type !== 'EVENT') return false
+      relay.switches.intercept = undefined
+      relay.seed([rival])
+      void keepCopy(rival).then(() => reply(['OK', event.id, true]))
+      return true
+    }
+    expect(await desk.saveDraft()).toBe(true)
+    expect([onRelay(relay), onDevice()]).toEqual([['あちら', 'こちら'], []])
+  })
+
+  test('an editor that is still open goes on in the copy', async () => {
+    const {session, target, rival} = await race(edit)
+    const desk = await write(session, 'こちら', target)
+    await desk.saveDraft()
+    await keepCopy(rival)
+    desk.change({...desk.opened, body: 'こちらの続き'})
+    await desk.flush()
+    expect(onDevice()).toEqual(['こちらの続き'])
+  })
+
+  test.each([false, true])(
+    'taking turns leaves no copy (deleted at the end: %s)',
+    async deleted => {
+      const {session, relay} = await start()
+      await (await write(session, '最初')).saveDraft()
+      const target = {address: referenceOf(relay.events[0])}
+      const here = await elsewhere(async there => {
+        await edit(there, target)
+        await edit(there, target)
+        if (deleted) await remove(there, target, relay.events[0])
+        await eventually(() => expect(pendingTable.all(me.pubkey)).toEqual([]))
+      })
+      await fetchDraft(here, target.address)
+      expect([onRelay(relay), onDevice()]).toEqual([
+        deleted ? [] : ['あちら'],
+        [],
+      ])
+    },
+  )
+
+  test("another client's save may be blind, so the text is kept; its deletion is obeyed", async () => {
+    const {session, relay} = await start()
+    for (const body of ['上書きされる', '削除される'])
+      await (await write(session, body)).saveDraft()
+    for (const draft of [...relay.events]) {
+      const other = nipDraft(draft.tags[0][1], 'あちら', draft.created_at + 9)
+      const deletes = unseal(draft).content === '削除される'
+      await keepCopy(deletes ? me.sign({...other, content: ''}) : other)
+    }
+    expect(onDevice()).toEqual(['上書きされる'])
+  })
 })
 
 test('a draft is not replaced while no relay says what it holds', async () => {
