@@ -20,7 +20,7 @@ import {
 
 import {showLabelSheet} from './LabelSheet'
 import {copyPublicKey} from './parts'
-import {copyAccountSecret} from './secretAccess'
+import {confirmOwner, copyAccountSecret} from './secretAccess'
 
 const openBackup = (pubkey: string) => go('KeyShow', {code: personCode(pubkey)})
 
@@ -46,6 +46,8 @@ async function askToRemove({pubkey, hasSecret}: Account, name: string) {
   })
   if (choice === 'backup') openBackup(pubkey)
   if (choice !== 'remove') return
+  if (!(await confirmOwner(t`鍵を削除するため、本人であることを確認します`)))
+    return
   await removeAccount(pubkey)
   showToast(t`この端末から削除しました`)
 }

@@ -8,9 +8,11 @@ import {CAN_HIDE_COPY, copySecret} from '#/platform/secretClipboard'
 import {confirm, showToast} from '#/state/overlays'
 
 /** False when the user backs out of the device's prompt. */
-export async function confirmOwner(): Promise<boolean> {
+export async function confirmOwner(
+  promptMessage = t`秘密鍵を取り出すため、本人であることを確認します`,
+): Promise<boolean> {
   const result = await passDeviceLock({
-    promptMessage: t`秘密鍵を取り出すため、本人であることを確認します`,
+    promptMessage,
     cancelLabel: t`キャンセル`,
   })
   if (result === 'failed') {
