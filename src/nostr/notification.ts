@@ -50,14 +50,16 @@ export type Notice = {
   withdrawn?: boolean
 }
 
+const SINGLE_KINDS = [...POST_KINDS, Kind.BadgeAward, Kind.ChannelMessage]
+
+/** The notices that get a row of their own. */
+export const singleNoticeFilter = (me: string): Filter => ({
+  kinds: SINGLE_KINDS,
+  '#p': [me],
+})
+
 export const noticeFilter = (me: string): Filter => ({
-  kinds: [
-    ...POST_KINDS,
-    ...REPOST_KINDS,
-    Kind.Reaction,
-    Kind.BadgeAward,
-    Kind.ChannelMessage,
-  ],
+  kinds: [...SINGLE_KINDS, ...REPOST_KINDS, Kind.Reaction],
   '#p': [me],
 })
 

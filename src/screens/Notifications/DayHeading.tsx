@@ -20,6 +20,9 @@ export function DayHeading({start, pinned}: {start: number; pinned: boolean}) {
   )
   // A day that comes into view is fetched whole, however many pages it takes.
   useEffect(() => inbox.collector.reach(start), [inbox, start])
+  useEffect(() => {
+    if (progress !== 'loading') inbox.collector.recheck(start)
+  }, [inbox, start, progress])
   return (
     <View
       testID={pinned ? 'notification-pinned-day' : undefined}

@@ -33,6 +33,10 @@ export function ListEnd({count, inView, hint}: Props) {
     if (inView && hasOlder && tries.current.made++ < MOST_FRUITLESS)
       collector.loadOlder()
   }, [collector, count, inView, hasOlder, relays])
+  // No heading stands for the time before the oldest row.
+  useEffect(() => {
+    if (inView && !working) collector.recheck(0)
+  }, [collector, inView, working])
 
   if (relays?.length === 0) return <NoRelaysState />
   // One slow relay does not keep an answered, empty inbox loading.

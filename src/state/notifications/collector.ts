@@ -2,7 +2,13 @@ import {Signal, type Stop} from '#/lib/signal'
 import {nowSeconds} from '#/lib/time'
 import {isDeletion} from '#/nostr/deletion'
 import {type NostrEvent, targetsOf} from '#/nostr/event'
-import {type Notice, noticeFilter, readNotice} from '#/nostr/notification'
+import type {Filter} from '#/nostr/filter'
+import {
+  type Notice,
+  noticeFilter,
+  readNotice,
+  singleNoticeFilter,
+} from '#/nostr/notification'
 import {dayOf} from '#/nostr/notificationDigest'
 import {readRepost} from '#/nostr/repost'
 
@@ -19,6 +25,8 @@ const DAY = 86_400
 const FIRST_DAYS = 7
 /** A gap starts early, for events that were sent late: by this much, and further while that is cheap. */
 const LOOK_BACK = {least: 15 * 60, most: 3 * DAY, notices: 100}
+/** A period with more reactions and reposts than this is too dear to fetch and verify twice. */
+const MOST_RECHECKED = 500
 
 /** Gathers every notice addressed to the account, from storage and relays, with what became of it. */
 export class Collector {
@@ -95,6 +103,11 @@ export class Collector {
     for (const source of this.all()) if (!source.hasFailed) void source.fetch()
   }
 
+  /** Looks for events that were sent late, in the days that are shown, back to this time. */
+  recheck(time: number): void {
+    for (const source of this.all()) source.recheck(time)
+  }
+
   loadOlder(): void {
     const edges = this.all().map(s => (s.hasFailed ? 0 : s.coverage.since))
     const edge = Math.max(0, ...edges)
@@ -135,6 +148,7 @@ export class Collector {
           filter: noticeFilter(this.session.owner),
           goal: () => this.goal,
           resumeFrom: until => this.resumeFrom(until),
+          recheckFilter: (since, until) => this.recheckFilter(since, until),
           onEvent: (event, arrival) => this.receive(event, arrival),
           onProgress: () => this.progressed.emit(),
         },
@@ -154,6 +168,15 @@ export class Collector {
       .sort((a, b) => b - a)
     const affordable = (recent[LOOK_BACK.notices] ?? earliest) + 1
     return Math.min(affordable, until - LOOK_BACK.least)
+  }
+
+  private recheckFilter(since: number, until: number): Filter {
+    const grouped = [...this.notices.values()].filter(
+      ({target, at}) => target && at >= since && at <= until,
+    )
+    const filterFor =
+      grouped.length > MOST_RECHECKED ? singleNoticeFilter : noticeFilter
+    return {...filterFor(this.session.owner), since, until}
   }
 
   private receive(event: NostrEvent, {live, late}: Arrival): void {

@@ -134,6 +134,12 @@ export class Inbox {
     if (this.digest.days !== before) this.review([])
   }
 
+  readonly tick = (): void => {
+    this.checkClock()
+    this.collector.withdrawals.poll(this.onScreen.flatMap(idsOf))
+    this.askForWithdrawals()
+  }
+
   private start(): void {
     const {collector, session} = this
     if (session.ended.aborted) return
@@ -143,10 +149,7 @@ export class Inbox {
       this.unannounced.add(notice)
       this.place(notice)
     })
-    const clock = setInterval(() => {
-      this.checkClock()
-      this.askForWithdrawals()
-    }, CLOCK_MS)
+    const clock = setInterval(this.tick, CLOCK_MS)
     const stopRows = useRows.subscribe(() => {
       if (this.marks.reload()) this.review(collector.notices.values())
     })

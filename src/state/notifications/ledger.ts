@@ -15,7 +15,12 @@ import {
 import {cacheKey} from '../storage/rows'
 
 /** The period for which one relay has given everything. `since` is 0 once it has nothing older. */
-export type Coverage = {since: number; until: number}
+export type Coverage = {
+  since: number
+  until: number
+  /** When it stopped answering, if it has not answered since. */
+  failedAt?: number
+}
 
 /** What was counted. Like the cache it can be fetched again, so it gives way when storage is full. */
 export type Ledger = {
@@ -61,7 +66,11 @@ const schema = z.object({
   ),
   coverage: z.record(
     z.string(),
-    z.object({since: z.number(), until: z.number()}),
+    z.object({
+      since: z.number(),
+      until: z.number(),
+      failedAt: z.number().optional(),
+    }),
   ),
 })
 
@@ -115,9 +124,9 @@ export function saveLedger(owner: string, ledger: Ledger): Promise<void> {
       room -= byteLength(JSON.stringify([name, fact]))
     }
   }
-  const coverage = [...ledger.coverage].map(([relay, {since, until}]) => [
+  const coverage = [...ledger.coverage].map(([relay, covered]) => [
     relay,
-    {since: Math.max(since, keptSince), until},
+    {...covered, since: Math.max(covered.since, keptSince)},
   ])
   const text = JSON.stringify({
     v: 1,

@@ -1,3 +1,4 @@
+import {createSerialRunner} from '#/lib/serial'
 import type {Stop} from '#/lib/signal'
 import {nowSeconds} from '#/lib/time'
 import {CLOCK_TOLERANCE, type NostrEvent} from '#/nostr/event'
@@ -18,19 +19,21 @@ export type SourceHost = {
   goal(): number
   /** Where to resume a relay that was last heard at this time. */
   resumeFrom(until: number): number
+  /** What is worth asking for again in a period that was fetched before. */
+  recheckFilter(since: number, until: number): Filter
   onEvent(event: NostrEvent, arrival: Arrival): void
   onProgress(): void
 }
 
 export type Progress = {
-  /** `cut`: it failed after giving part of what it has. */
+  /** `cut`: it failed, and probably has more. `failed`: nothing is expected of it. */
   state: 'idle' | 'working' | 'failed' | 'cut'
   since: number
   /** The start of a recent period that is still to be fetched. */
   gapSince?: number
 }
 
-/** Whether a day's counts may still grow, or fall short because a relay broke off. */
+/** Whether a day's counts may still grow, or fall short because a relay is not answering. */
 export function progressOfDay(
   relays: readonly Progress[],
   start: number,
@@ -46,12 +49,19 @@ export function progressOfDay(
 }
 
 const PAGE_SIZE = 250
+/** A relay that has been down for this long is taken to be gone, or its warning would never leave. */
+const PATIENCE = 86_400
+
+type Outcome = 'idle' | 'failed' | 'cut'
 
 /** One relay's notices: new ones live, the gap since it was last heard, and older ones on request. */
 export class Source {
   readonly coverage: Coverage
   private state: Progress['state'] = 'idle'
   private gap?: {since: number}
+  /** Before this time, nothing has been asked for since the app last stopped listening. */
+  private checkedSince = 0
+  private readonly inTurn = createSerialRunner()
   private running = false
   private askedAgain = false
   private hasAnswered = false
@@ -73,7 +83,9 @@ export class Source {
 
   get progress(): Progress {
     const {state, coverage, gap} = this
-    return {state, since: coverage.since, gapSince: gap?.since}
+    // A gap starts early only as a precaution, which is no reason to doubt those days.
+    const gapSince = gap && (this.hasFailed ? coverage.until : gap.since)
+    return {state, since: coverage.since, gapSince}
   }
 
   get hasFailed(): boolean {
@@ -91,7 +103,7 @@ export class Source {
       }),
       pool.stateChanged.listen(({relay, state}) => {
         if (relay !== this.relay) return
-        if (state === 'waiting') this.openGap()
+        if (state === 'waiting') this.lose()
         if (state === 'open' && (this.gap || this.hasFailed)) this.retry()
       }),
     ]
@@ -113,13 +125,48 @@ export class Source {
     if (this.state === 'working' || !this.isBehind()) return
     this.state = 'working'
     this.host.onProgress()
-    let outcome: Progress['state']
+    let outcome: Outcome
     do {
       this.askedAgain = false
       outcome = await (this.gap ? this.fillGap(this.gap) : this.fetchOlder())
     } while (this.isBehind() && (outcome === 'idle' || this.askedAgain))
-    this.state = outcome
+    this.finish(outcome)
+  }
+
+  /** Asks again for what was fetched before the app last stopped listening, back to this time: events are sent late. */
+  recheck(from: number): void {
+    void this.inTurn(async () => {
+      const since = Math.max(from, this.coverage.since)
+      const end = this.checkedSince
+      if (since >= end || this.hasFailed) return
+      const filter = this.host.recheckFilter(since, end - 1)
+      const outcome = await this.page(filter, () => true)
+      if (outcome === 'ended' && this.checkedSince === end)
+        this.checkedSince = since
+    })
+  }
+
+  private lose(): void {
+    const wasIdle = this.state === 'idle'
+    this.openGap()
+    if (wasIdle) this.finish('failed')
+  }
+
+  private finish(outcome: Outcome): void {
+    const {coverage} = this
+    coverage.failedAt =
+      outcome === 'idle' ? undefined : (coverage.failedAt ?? nowSeconds())
+    this.state = outcome === 'failed' && this.isMissed() ? 'cut' : outcome
     this.host.onProgress()
+  }
+
+  /** It has answered before, or is there and stalls. One that was never reached holds nothing that we know of. */
+  private isMissed(): boolean {
+    const {since, until, failedAt = 0} = this.coverage
+    return (
+      nowSeconds() - failedAt < PATIENCE &&
+      (since <= until || this.host.pool.stateOf(this.relay) === 'open')
+    )
   }
 
   private isBehind(): boolean {
@@ -133,6 +180,7 @@ export class Source {
   private openGap(): void {
     const {since, until} = this.coverage
     this.gap = {since: Math.max(since, this.host.resumeFrom(until))}
+    this.checkedSince = this.gap.since
   }
 
   private isLate({created_at}: NostrEvent): boolean {
@@ -149,7 +197,7 @@ export class Source {
     this.host.onEvent(event, {live, late: this.isLate(event)})
   }
 
-  private async fillGap(gap: {since: number}): Promise<Progress['state']> {
+  private async fillGap(gap: {since: number}): Promise<Outcome> {
     const began = nowSeconds()
     const outcome = await this.page({since: gap.since}, () => true)
     if (outcome === 'ended' && this.gap === gap) {
@@ -159,7 +207,7 @@ export class Source {
     return outcome === 'ended' ? 'idle' : outcome
   }
 
-  private async fetchOlder(): Promise<Progress['state']> {
+  private async fetchOlder(): Promise<Outcome> {
     const {coverage} = this
     const outcome = await this.page({until: coverage.since - 1}, oldest => {
       // The oldest second itself may hold more.
@@ -167,8 +215,6 @@ export class Source {
       return this.isShortOfGoal()
     })
     if (outcome === 'ended') coverage.since = 0
-    // What it gave earlier may have ended in the middle of a day.
-    if (outcome === 'failed' && coverage.since <= coverage.until) return 'cut'
     return outcome === 'ended' ? 'idle' : outcome
   }
 
