@@ -1,39 +1,41 @@
 import {isDefined} from '#/lib/collections'
-import {fold} from '#/lib/text'
 
 import {containsKey} from './fingerprint'
 import {readIndex} from './keyIndex'
-import {compact} from './keyText'
-import {newKeyFingerprint} from './newKey'
+import {testSecret} from './keyStore'
+import {containsPiece, findTraces} from './keyTraces'
+import {newKeyFingerprint, withNewKey} from './newKey'
 
-// A search is sent as it is typed. With the pubkey known, the rest of a key can be worked out from about half of it.
-const BROKEN_UP_NSEC = /n(crypt)?sec1[02-9ac-hj-np-z]{20}/g
-const MISTYPED_NSEC = /n(crypt)?sec1[0-9a-z]{40}/g
-/** A profile's fields arrive as JSON, and a link's as a URL. */
-const ESCAPED_SPACE = /\\[nrt]|%(20|0[ad])/gi
+/** A tag's value that is one whole id or pubkey. No like or follow should have every secret read. */
+const ID_FIELD = /\0[0-9a-f]{64}(?=\0|$)/g
 
-/** As `nsec1xxxx…`, which guides to Nostr are full of. */
-const isPlaceholder = (nsec: string) =>
-  new Set(nsec.slice(nsec.indexOf('1') + 1)).size < 3
-
-/** Whether the text holds any nsec or ncryptsec, or the hex of a key on this device, and so must not leave it. */
+/**
+ * Whether the text holds any nsec or ncryptsec, or part of a key on this
+ * device, and so must not leave it. `\0` separates the fields of an event.
+ */
 export async function holdsSecret(text: string): Promise<boolean> {
-  const joined = compact(text.replace(ESCAPED_SPACE, ''))
-  const nsecs = [
-    ...(joined.match(BROKEN_UP_NSEC) ?? []),
-    ...(fold(text).match(MISTYPED_NSEC) ?? []),
-  ]
-  if (!nsecs.every(isPlaceholder)) return true
+  const {hasCode, runs} = findTraces(text.replace(ID_FIELD, ''))
+  if (hasCode) return true
+  const ids = text.match(ID_FIELD) ?? []
+  if (runs.length + ids.length === 0) return false
 
-  // Event ids and public keys are 64 hex digits too, so only known keys can be told apart.
-  const runs = (joined.match(/[0-9a-f]+/g) ?? []).filter(
-    run => run.length >= 64,
-  )
-  if (runs.length === 0) return false
-  const {accounts} = await readIndex()
+  // Ids and pubkeys are hex too, so only known keys can be told apart. Storage that cannot be read knows none.
+  const accounts = (await readIndex().catch(() => undefined))?.accounts ?? []
+  if (runs.length > 0) {
+    // The fingerprint of a piece could be guessed, and would weaken the key. So the key itself is compared.
+    const all = runs.join(' ')
+    const check = (secret: Uint8Array) => containsPiece(all, secret)
+    const checks = [
+      ...accounts.map(({pubkey}) => testSecret(pubkey, check)),
+      withNewKey(check),
+    ]
+    const found = await Promise.all(checks.map(one => one.catch(() => false)))
+    if (found.includes(true)) return true
+  }
   const keys = [
     ...accounts.map(account => account.fingerprint),
     await newKeyFingerprint(),
   ].filter(isDefined)
-  return runs.some(run => containsKey(run, keys))
+  const hex = [...runs, ...ids].join(' ').match(/[0-9a-f]{64,}/g) ?? []
+  return keys.length > 0 && hex.some(run => containsKey(run, keys))
 }

@@ -1,9 +1,11 @@
 import {z} from 'zod'
 
+import {unique} from '#/lib/collections'
 import {parseJson} from '#/lib/text'
 import {secretStore} from '#/platform/secretStore'
 
 import {fingerprintSchema} from './fingerprint'
+import {openSlot, readSlot, type Slot} from './slot'
 import {writeChecked} from './writeChecked'
 
 const entrySchema = z.object({
@@ -28,6 +30,7 @@ const indexSchema = z.object({
 
 export type Entry = z.infer<typeof entrySchema>
 export type KeyIndex = z.infer<typeof indexSchema>
+type Change = (index: KeyIndex) => Partial<KeyIndex>
 
 const NAME = 'accounts'
 const EMPTY: KeyIndex = {v: 1, accounts: [], adding: [], removing: []}
@@ -36,17 +39,57 @@ const parse = (stored: string | null) =>
   indexSchema.safeParse(parseJson(stored ?? '')).data
 
 export const readIndex = async (): Promise<KeyIndex> =>
-  parse(await secretStore.get(NAME)) ?? EMPTY
+  parse((await readSlot(NAME)).text) ?? EMPTY
 
-/** Changes the index in one write; one that cannot be read is first set aside. The caller holds the `keys` lock. */
-export async function changeIndex(
-  change: (index: KeyIndex) => Partial<KeyIndex>,
+/** One write; text that is no index is first set aside. */
+async function rewrite(
+  {name, text: stored}: Slot,
+  change: Change,
 ): Promise<void> {
-  const stored = await secretStore.get(NAME)
   const index = parse(stored) ?? EMPTY
   const text = JSON.stringify({...index, ...change(index)})
   if (text === JSON.stringify(index)) return
   if (stored && index === EMPTY)
     await writeChecked(`${NAME}.unreadable`, stored)
-  await writeChecked(NAME, text)
+  await writeChecked(name, text)
+}
+
+/** The caller holds the `keys` lock. */
+export const changeIndex = async (change: Change): Promise<void> =>
+  rewrite(await readSlot(NAME), change)
+
+/** What the spare says is newer, except for what it could not know: labels and dates. */
+function merge(first: KeyIndex, spare: KeyIndex): Partial<KeyIndex> {
+  const entries = new Map(first.accounts.map(entry => [entry.pubkey, entry]))
+  for (const pubkey of spare.removing) entries.delete(pubkey)
+  for (const entry of spare.accounts) {
+    const old = entries.get(entry.pubkey) ?? entry
+    entries.set(entry.pubkey, {
+      ...entry,
+      label: entry.label || old.label,
+      createdAt: old.createdAt,
+    })
+  }
+  return {
+    accounts: [...entries.values()],
+    adding: unique([...first.adding, ...spare.adding]),
+    removing: unique([...first.removing, ...spare.removing]).filter(
+      pubkey => !entries.has(pubkey),
+    ),
+  }
+}
+
+/**
+ * Goes on in a spare while the index cannot be read, and joins the two once it
+ * can. Rejects if storage is locked or broken. The caller holds the `keys` lock.
+ */
+export async function openIndex(): Promise<void> {
+  const slot = await openSlot(NAME, JSON.stringify(EMPTY))
+  if (slot.name === NAME) return
+  const text = await secretStore.get(NAME).catch(() => undefined)
+  if (text === undefined) return
+  await rewrite({name: NAME, text}, first =>
+    merge(first, parse(slot.text) ?? EMPTY),
+  )
+  await secretStore.remove(slot.name)
 }

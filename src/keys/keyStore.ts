@@ -8,7 +8,7 @@ import {secretStore} from '#/platform/secretStore'
 import {withLock} from '#/platform/sharedStorage'
 
 import {fingerprintOf} from './fingerprint'
-import {changeIndex, type Entry, readIndex} from './keyIndex'
+import {changeIndex, type Entry, openIndex, readIndex} from './keyIndex'
 import {parseSecret} from './parseSecret'
 import {writeChecked} from './writeChecked'
 
@@ -39,13 +39,8 @@ function belongsTo(hex: string, pubkey: string): boolean {
   return owners.get(digest) === pubkey
 }
 
-/** Lends the secret to one synchronous operation and wipes the copy afterwards. */
-export async function withSecret<T>(
-  pubkey: string,
-  operation: (secret: Uint8Array) => T,
-): Promise<T> {
-  const hex = await readHex(pubkey)
-  if (!hex || !belongsTo(hex, pubkey)) throw new MissingSecretError()
+/** Lends a secret to one synchronous operation and wipes the copy afterwards. */
+export function lend<T>(hex: string, operation: (secret: Uint8Array) => T): T {
   const secret = hexToBytes(hex)
   try {
     return operation(secret)
@@ -53,6 +48,26 @@ export async function withSecret<T>(
     secret.fill(0)
   }
 }
+
+export async function withSecret<T>(
+  pubkey: string,
+  operation: (secret: Uint8Array) => T,
+): Promise<T> {
+  const hex = await readHex(pubkey)
+  if (!hex || !belongsTo(hex, pubkey)) throw new MissingSecretError()
+  return lend(hex, operation)
+}
+
+/** For a comparison, which needs no proof of whose the secret is. Working that out is slow on a phone. */
+export async function testSecret(
+  pubkey: string,
+  test: (secret: Uint8Array) => boolean,
+): Promise<boolean> {
+  const hex = await readHex(pubkey)
+  return !!hex && lend(hex, test)
+}
+
+export const openKeyStore = (): Promise<void> => exclusively(openIndex)
 
 export async function listAccounts(): Promise<Account[]> {
   const {accounts} = await readIndex()

@@ -11,12 +11,13 @@ export const GROUP_LENGTH = 5
 const SEPARATORS =
   /[\s\-\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212\u30fc]/g
 
-/** An nsec written down with its group numbers, as the backup screen shows it. */
+/** An nsec written down with its group numbers, as the backup screen shows it, with or without the first. */
 const NUMBERED = new RegExp(
   Array.from({length: Math.ceil(NSEC_LENGTH / GROUP_LENGTH)}, (_, i) => {
     const length = Math.min(GROUP_LENGTH, NSEC_LENGTH - i * GROUP_LENGTH)
-    return `${i + 1}[.:)番]{0,2}(${i === 0 ? 'nsec1' : `\\w{${length}}`})`
-  }).join('[,、]?'),
+    const number = `${i + 1}[.:)番]{0,2}`
+    return i === 0 ? `(?:${number}(nsec1))?` : `[,、]?${number}(\\w{${length}})`
+  }).join(''),
   'g',
 )
 

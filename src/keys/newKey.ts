@@ -8,7 +8,7 @@ import {withLock} from '#/platform/sharedStorage'
 
 import {type Fingerprint, fingerprintOf} from './fingerprint'
 import {readIndex} from './keyIndex'
-import {storeAccount} from './keyStore'
+import {lend, storeAccount} from './keyStore'
 import {
   compact,
   GROUP_LENGTH,
@@ -16,6 +16,7 @@ import {
   NSEC_LENGTH,
   writeNsec,
 } from './keyText'
+import {openSlot, readSlot} from './slot'
 import {writeChecked} from './writeChecked'
 
 const progressSchema = z.object({
@@ -39,17 +40,27 @@ const NAME = 'unconfirmed'
 
 const exclusively = <T>(task: () => Promise<T>) => withLock('newKey', task)
 
-const read = async () =>
-  storedSchema.safeParse(parseJson((await secretStore.get(NAME)) ?? '')).data
+const parse = (text: string | null | undefined) =>
+  storedSchema.safeParse(parseJson(text ?? '')).data
+
+/** A key that cannot be read is left where it is, and is offered again when it can be. */
+const findSlot = () => readSlot(NAME).catch(() => undefined)
+
+const read = async () => parse((await findSlot())?.text)
+
+async function remove(): Promise<void> {
+  const slot = await findSlot()
+  if (slot) await secretStore.remove(slot.name)
+}
 
 async function readExisting(): Promise<Stored> {
-  const stored = await read()
+  const stored = parse((await readSlot(NAME)).text)
   if (!stored) throw new NewKeyGoneError()
   return stored
 }
 
 async function write(stored: Stored): Promise<NewKey> {
-  await writeChecked(NAME, JSON.stringify(stored))
+  await writeChecked((await readSlot(NAME)).name, JSON.stringify(stored))
   return stored.progress
 }
 
@@ -78,7 +89,7 @@ export const findNewKey = async (): Promise<NewKey | undefined> =>
 export const beginNewKey = (): Promise<NewKey> =>
   exclusively(
     async () =>
-      (await findNewKey()) ??
+      parse((await openSlot(NAME, '{}')).text)?.progress ??
       write({
         hex: generateHex(),
         progress: {step: 'backup', asked: chooseGroups(), putAside: false},
@@ -100,8 +111,11 @@ export const goToCheck = (): Promise<NewKey> =>
 export const putNewKeyAside = (putAside: boolean): Promise<NewKey> =>
   update({putAside})
 
-export const readNewKey = async (): Promise<string> =>
-  writeNsec(hexToBytes((await readExisting()).hex))
+export const withNewKey = async <T>(
+  operation: (secret: Uint8Array) => T,
+): Promise<T> => lend((await readExisting()).hex, operation)
+
+export const readNewKey = (): Promise<string> => withNewKey(writeNsec)
 
 export async function newKeyFingerprint(): Promise<Fingerprint | undefined> {
   const stored = await read()
@@ -113,7 +127,7 @@ export async function checkBackup(
   typed: Record<number, string>,
 ): Promise<{wrong: number[]; progress: NewKey}> {
   const {hex, progress} = await readExisting()
-  const groups = groupsOf(writeNsec(hexToBytes(hex)))
+  const groups = groupsOf(lend(hex, writeNsec))
   const wrong = progress.asked.filter(
     number => compact(typed[number] ?? '') !== groups[number - 1],
   )
@@ -129,19 +143,18 @@ export const finishNewKey = (): Promise<string> =>
     const {hex, progress} = await readExisting()
     if (progress.step !== 'name') throw new NewKeyGoneError()
     const pubkey = await storeAccount(hexToBytes(hex), 'created')
-    await secretStore.remove(NAME)
+    await remove()
     return pubkey
   })
 
-export const discardNewKey = (): Promise<void> =>
-  exclusively(() => secretStore.remove(NAME))
+export const discardNewKey = (): Promise<void> => exclusively(remove)
 
 /** Once the key is an account, by import or just before a kill, its waiting copy would outlast a removal. */
 export const discardNewKeyIfListed = (): Promise<void> =>
   exclusively(async () => {
-    const waiting = await newKeyFingerprint().catch(() => undefined)
+    const waiting = await newKeyFingerprint()
     if (!waiting) return
     const {accounts} = await readIndex()
     if (accounts.some(entry => entry.fingerprint?.digest === waiting.digest))
-      await secretStore.remove(NAME)
+      await remove()
   })

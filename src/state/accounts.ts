@@ -5,6 +5,7 @@ import {
   changeAccount,
   finishChanges,
   listAccounts,
+  openKeyStore,
   recoverAccounts,
   storeAccount,
   unlistAccount,
@@ -29,7 +30,9 @@ export const useAccounts = create<{
   accounts: Account[]
   /** Keys that an earlier installation left in the keychain. */
   dormant: Account[]
-}>(() => ({accounts: [], dormant: []}))
+  /** Secure storage is locked or broken, so the lists say nothing of what it holds. */
+  unreadable: boolean
+}>(() => ({accounts: [], dormant: [], unreadable: false}))
 
 /** Keeps a switch from overtaking a removal, or one reading of the list another. */
 const inTurn = createSerialRunner()
@@ -43,6 +46,7 @@ async function reload(): Promise<void> {
   useAccounts.setState({
     accounts: all.filter(account => !account.dormant),
     dormant: all.filter(account => account.dormant),
+    unreadable: false,
   })
 }
 
@@ -67,21 +71,50 @@ async function leaveIfUnlisted(): Promise<void> {
   await activate(next)
 }
 
-/** Brings storage to a consistent state, however the last run ended, and opens the session. */
+/** Nothing was stored when the app started. It outlasts a locked keychain, while the reader stores settings. */
+let isNewInstallation = false
+
+/** Brings storage to a consistent state, however the last run ended. */
+async function openAccounts(): Promise<void> {
+  isNewInstallation ||= Object.keys(useRows.getState()).length === 0
+  await openKeyStore()
+  await finishChanges(eraseRowsOf)
+  const owners = Object.keys(useRows.getState()).map(key => key.split('/')[0])
+  await recoverAccounts(unique(owners).filter(isHex32))
+  // Keys on such an installation are an earlier one's, and perhaps another person's.
+  if (isNewInstallation) {
+    await discardNewKey()
+    for (const {pubkey} of await listAccounts())
+      await changeAccount(pubkey, {dormant: true})
+    isNewInstallation = false
+  }
+  await discardNewKeyIfListed()
+  await reload()
+}
+
+/** Opens the session: the reader's, with nothing changed, if secure storage cannot be opened. */
 export const resumeAccount = (): Promise<void> =>
   inTurn(async () => {
-    await finishChanges(eraseRowsOf)
-    const owners = Object.keys(useRows.getState()).map(key => key.split('/')[0])
-    await recoverAccounts(unique(owners).filter(isHex32))
-    // Keys on an installation that has stored nothing are an earlier one's, and perhaps another person's.
-    if (owners.length === 0) {
-      await discardNewKey()
-      for (const {pubkey} of await listAccounts())
-        await changeAccount(pubkey, {dormant: true})
-    }
-    await discardNewKeyIfListed()
-    await reload()
+    await openAccounts().catch(() =>
+      useAccounts.setState({accounts: [], dormant: [], unreadable: true}),
+    )
     await openSession(preferredPubkey())
+  })
+
+/** Tries secure storage again if it could not be opened, and rejects if it still cannot. */
+export const reopenAccounts = (): Promise<void> =>
+  inTurn(async () => {
+    if (useAccounts.getState().unreadable) await openAccounts()
+  })
+
+/** The same, and then returns to the account that was active. False if storage is still shut. */
+export const retryAccounts = (): Promise<boolean> =>
+  inTurn(async () => {
+    if (!useAccounts.getState().unreadable) return true
+    await openAccounts().catch(() => {})
+    const pubkey = preferredPubkey()
+    if (pubkey) await activate(pubkey)
+    return !useAccounts.getState().unreadable
   })
 
 /** Whoever signs in while reading keeps the relays they chose. Nothing passes from one account to another. */
@@ -108,6 +141,7 @@ export const switchAccount = (pubkey: string): Promise<void> =>
 
 /** Adds the account, or mends it if it is listed already, and selects it. Publishes nothing. */
 export async function importAccount(secret: Uint8Array): Promise<void> {
+  await reopenAccounts()
   const pubkey = await storeAccount(secret, 'imported')
   await discardNewKeyIfListed()
   await switchAccount(pubkey)

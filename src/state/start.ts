@@ -1,12 +1,13 @@
 import {t} from '@lingui/core/macro'
+import {AppState} from 'react-native'
 
 import {findNewKey} from '#/keys/newKey'
 import {expireCopiedSecret} from '#/platform/secretClipboard'
 
-import {resumeAccount, useAccounts} from './accounts'
+import {resumeAccount, retryAccounts, useAccounts} from './accounts'
 import {syncListsOfEverySession} from './lists/sync'
 import {go, rootNavigation} from './navigation'
-import {confirm} from './overlays'
+import {attempt, confirm} from './overlays'
 import {useSessionStore} from './session'
 import {getSettings} from './settings'
 import {loadRows} from './storage/rows'
@@ -25,13 +26,23 @@ const offerReimport = async () =>
     label: t`鍵をインポート`,
   })) && go('KeyImport')
 
+const offerRetry = async () =>
+  useAccounts.getState().unreadable &&
+  (await confirm({
+    title: t`鍵の保管場所を開けません`,
+    body: t`鍵やデータは消していません。開けるようになるまでは、読むだけのモードで使えます。`,
+    label: t`対処方法を見る`,
+  })) &&
+  go('Accounts')
+
 /** What the last run left for the user to finish, if anything. */
 async function findUnfinished(): Promise<(() => unknown) | undefined> {
-  const {accounts, dormant} = useAccounts.getState()
+  const {accounts, dormant, unreadable} = useAccounts.getState()
+  if (unreadable) return getSettings().activePubkey ? offerRetry : undefined
   const pubkey = useSessionStore.getState().session?.pubkey
   if (!getSettings().consentAccepted)
     return dormant.length > 0 ? offerDormantKeys : undefined
-  const newKey = await findNewKey().catch(() => undefined)
+  const newKey = await findNewKey()
   if (newKey && !newKey.putAside) return () => go('KeyCreate')
   const active = accounts.find(account => account.pubkey === pubkey)
   return active && !active.hasSecret ? offerReimport : undefined
@@ -42,6 +53,11 @@ let unfinished: (() => unknown) | undefined
 rootNavigation.addListener('ready', () => {
   unfinished?.()
   unfinished = undefined
+})
+
+// iOS can start the app behind the lock screen, where the keychain is shut.
+AppState.addEventListener('change', state => {
+  if (state === 'active') void attempt(retryAccounts)
 })
 
 /** Reads what is stored and opens the session. No relay is contacted for a reader until a screen asks. */

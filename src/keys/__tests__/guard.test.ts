@@ -1,6 +1,12 @@
 import {bytesToHex} from '@noble/hashes/utils.js'
 import * as SecureStore from 'expo-secure-store'
 import * as fc from 'fast-check'
+import {
+  neventEncode,
+  noteEncode,
+  npubEncode,
+  nsecEncode,
+} from 'nostr-tools/nip19'
 import {encrypt} from 'nostr-tools/nip49'
 
 import * as digest from '#/lib/digest'
@@ -10,11 +16,20 @@ import {containsKey, fingerprintOf} from '../fingerprint'
 import {holdsSecret} from '../guard'
 import {storeAccount} from '../keyStore'
 import {groupsOf} from '../keyText'
+import {containsPiece, findTraces} from '../keyTraces'
 import {beginNewKey, readNewKey} from '../newKey'
 import {parseSecret} from '../parseSecret'
 
 const [first, second, stranger] = ['first', 'second', 'stranger'].map(person)
 const hex = bytesToHex(first.secret)
+const body = ({nsec}) => nsec.slice(5)
+const numbered = ({nsec}, mark, between) =>
+  groupsOf(nsec)
+    .map((group, i) => `${i + 1}${mark}${group}`)
+    .slice(1)
+    .join(between)
+const mistyped = (text, at) =>
+  text.slice(0, at) + (text[at] === 'a' ? 'c' : 'a') + text.slice(at + 1)
 
 beforeAll(async () => {
   await storeAccount(first.secret, 'imported')
@@ -39,6 +54,25 @@ test.each([
   ['with a typo', `${stranger.nsec.slice(0, 12)}o${stranger.nsec.slice(13)}`],
   ['in a URL', `https://example.com/?key=${stranger.nsec}&x=1`],
   ['after a placeholder', `nsec1${'x'.repeat(58)} ${stranger.nsec}`],
+  ['without its prefix', `これ→${body(stranger)}`],
+  ['without its prefix, inside other letters', `key${body(stranger)}then`],
+  ['with nsecl for nsec1', `nsecl${body(stranger)}`],
+  ['with npub1 for nsec1', `npub1${body(stranger)}`],
+  ['as groups 2 to 13', groupsOf(body(stranger)).join(', ').toUpperCase()],
+  ['as numbered groups 2 to 13', numbered(stranger, '. ', '\n')],
+  ['as the screen lays them out', numbered(stranger, '\n', '\n')],
+  [
+    'numbered, after a mistyped first',
+    `1番 nsecI、${numbered(stranger, '番 ', '、')}`,
+  ],
+  ["a stored key's body with a typo", mistyped(body(second), 30)],
+  ['its first numbered groups', numbered(second, '. ', ' ').slice(0, 26)],
+  ['hex without its first digits', hex.slice(3)],
+  ['hex without its last digit', `メモ ${hex.slice(0, -1)}`],
+  ['hex with a typo', mistyped(hex, 31)],
+  ['hex typed as far as 16 digits', hex.slice(0, 16)],
+  ['hex in pairs', hex.match(/../g).join(':')],
+  ['hex as the value of a tag', `+\0e\0${hex}\0wss://example.com`],
   ["a stored key's hex", `メモ：${hex}。`],
   ["another stored account's hex", bytesToHex(second.secret)],
   ['hex in upper case and groups', groupsOf(hex.toUpperCase()).join(' ')],
@@ -59,6 +93,9 @@ test.each([
   ['a placeholder', `nsec1${'x'.repeat(58)}`],
   ['public keys', `${first.npub} ${first.pubkey}`],
   ['an event id', first.sign({}).id],
+  ['an npub without its prefix', first.npub.slice(5)],
+  ['a long number', `1${'0'.repeat(80)}円`],
+  ['a row of one letter', 'q'.repeat(200)],
 ])('lets through %s', async (_, text) => {
   expect(await holdsSecret(text)).toBe(false)
 })
@@ -67,11 +104,45 @@ test('stops the hex of a key that is still being created', async () => {
   await beginNewKey()
   const {secret} = parseSecret(await readNewKey())
   expect(await holdsSecret(bytesToHex(secret))).toBe(true)
+  expect(await holdsSecret(bytesToHex(secret).slice(5, 30))).toBe(true)
 })
 
-test("reads no account's secret to do so", async () => {
+test('stops any 19 characters of a stored key', async () => {
+  for (const written of [hex, body(first)]) {
+    for (let at = 0; at + 19 <= written.length; at++)
+      expect(await holdsSecret(`→${written.slice(at, at + 19)}`)).toBe(true)
+  }
+})
+
+test("finds any key's body anywhere, and takes no other code for one", async () => {
+  const letters = fc.string({unit: fc.constantFrom(...'qpzry9x8gf2tvdw0s3jn')})
+  const bytes = fc.uint8Array({minLength: 32, maxLength: 32})
+  await fc.assert(
+    fc.property(letters, bytes, letters, (before, key, after) => {
+      const id = bytesToHex(key)
+      const codes = [
+        npubEncode(id),
+        noteEncode(id),
+        neventEncode({id, author: id}),
+        id,
+      ]
+      expect(findTraces(codes.join(' ') + after).hasCode).toBe(false)
+      const bare = nsecEncode(key).slice(5)
+      expect(findTraces(before + bare + after).hasCode).toBe(true)
+    }),
+    {seed: 1, numRuns: 500},
+  )
+})
+
+test('a key of mostly zeros stops no round number', () => {
+  const key = new Uint8Array(32).fill(1, 31)
+  expect(containsPiece('0'.repeat(70), key)).toBe(false)
+})
+
+test("reads no account's secret for ordinary text or the ids in tags", async () => {
   SecureStore.getItemAsync.mockClear()
-  expect(await holdsSecret(hex)).toBe(true)
+  expect(await holdsSecret(`おはよう\0p\0${second.pubkey}`)).toBe(false)
+  expect(await holdsSecret(`\0e\0${hex}`)).toBe(true)
   expect(SecureStore.getItemAsync.mock.calls.join()).not.toContain('secret.')
 })
 

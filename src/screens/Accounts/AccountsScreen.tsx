@@ -7,16 +7,19 @@ import Plus from 'lucide-react-native/icons/plus'
 import {Fragment, type ReactNode, useCallback, useState} from 'react'
 import {View} from 'react-native'
 
-import {IconButton} from '#/components/Button'
+import {Button, IconButton} from '#/components/Button'
+import {Callout} from '#/components/Callout'
 import {Icon} from '#/components/Icon'
 import {RelayListOffer} from '#/components/RelayListOffer'
 import {Divider, Row} from '#/components/Row'
 import {Screen, ScrollBody} from '#/components/Screen'
 import {Text} from '#/components/Text'
 import {Touchable} from '#/components/Touchable'
+import {useAction} from '#/components/useAction'
 import type {Account} from '#/keys/keyStore'
 import {findNewKey} from '#/keys/newKey'
-import {switchAccount, useAccounts} from '#/state/accounts'
+import {secretStore} from '#/platform/secretStore'
+import {retryAccounts, switchAccount, useAccounts} from '#/state/accounts'
 import {go} from '#/state/navigation'
 import {attempt, showToast} from '#/state/overlays'
 import {useProfile} from '#/state/queries/profile'
@@ -125,13 +128,35 @@ function useHasNewKey(): boolean {
   return waiting
 }
 
+function StorageShut() {
+  const retry = useAction(async () => {
+    if (!(await retryAccounts()))
+      showToast({message: t`まだ開けません`, tone: 'error'})
+  })
+  const remedy = secretStore.isKeychain
+    ? t`端末のロックを解除するか、端末を再起動してからお試しください。`
+    : t`ブラウザでサイトデータの保存を許可してからお試しください。`
+  return (
+    <Callout
+      tone="error"
+      text={t`鍵の保管場所を開けないため、読むだけのモードになっています。鍵やデータは消していません。${remedy}`}>
+      <Button
+        size="small"
+        label={t`再試行`}
+        busy={retry.busy}
+        onPress={retry.run}
+      />
+    </Callout>
+  )
+}
+
 const rowsOf = (accounts: Account[]) =>
   accounts.map(account => <AccountRow key={account.pubkey} account={account} />)
 
 export function AccountsScreen() {
   const styles = useStyles()
   const {pubkey} = useSession()
-  const {accounts, dormant} = useAccounts()
+  const {accounts, dormant, unreadable} = useAccounts()
   const active = accounts.find(account => account.pubkey === pubkey)
   const hasNewKey = useHasNewKey()
   return (
@@ -146,7 +171,8 @@ export function AccountsScreen() {
               <Group rows={rowsOf(dormant)} />
             </>
           )}
-          {accounts.length === 0 && (
+          {unreadable && <StorageShut />}
+          {accounts.length === 0 && !unreadable && (
             <Paragraph>{t`いまは読むだけのモードです。鍵を作成するかインポートすると、投稿やフォローができます。メールアドレスや電話番号は要りません。`}</Paragraph>
           )}
           <Group

@@ -23,6 +23,7 @@ import {
   type NewKey,
   readNewKey,
 } from '#/keys/newKey'
+import {reopenAccounts} from '#/state/accounts'
 import {createAccount} from '#/state/createAccount'
 import {attempt, confirm} from '#/state/overlays'
 import {radius, space, themed} from '#/theme'
@@ -85,6 +86,7 @@ export function IntroStep({
   onNext(newKey: NewKey, isFresh: boolean): void
 }) {
   const begin = useAction(async () => {
+    await reopenAccounts()
     const isFresh = !(await findNewKey())
     onNext(await beginNewKey(), isFresh)
   })

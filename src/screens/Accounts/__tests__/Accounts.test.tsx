@@ -1,4 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native'
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native'
 import * as Lock from 'expo-local-authentication'
 import * as Capture from 'expo-screen-capture'
 import * as SecureStore from 'expo-secure-store'
@@ -12,9 +18,11 @@ import {App} from '#/shell/App'
 import {useAccounts} from '#/state/accounts'
 import {rootNavigation} from '#/state/navigation'
 import {useOnline} from '#/state/online'
+import {useSessionStore} from '#/state/session'
 import {cast} from '#sandbox/sample/cast'
+import {lockKeychain} from '#test/keychain'
 import {renderApp} from '#test/renderApp'
-import {eventually, startRelay} from '#test/world'
+import {eventually, prepareDevice, startRelay} from '#test/world'
 
 // The native module itself, so that the tests see what crosses to Kotlin and Swift.
 const mockClipboard = {
@@ -246,4 +254,41 @@ test('after a reinstall, the keys still in the keychain are offered back', async
   expect(useAccounts.getState().accounts).toMatchObject([
     {pubkey: hinata.pubkey},
   ])
+})
+
+test('an account is removed only after the device lock', async () => {
+  await renderApp(await device(), 'Accounts')
+  // Not `fireEvent`, which would wait for the question's answer.
+  const askToRemove = async () =>
+    userEvent.press(
+      await screen.findByRole('button', {name: 'この端末から削除'}),
+    )
+  const isKept = () =>
+    SecureStore.entries.has(`kotozute.secret.${hinata.pubkey}`)
+  for (const error of ['user_cancel', 'lockout']) {
+    Lock.authenticateAsync.mockResolvedValueOnce({success: false, error})
+    await askToRemove()
+    await choose('削除')
+  }
+  await screen.findByText(/本人確認ができませんでした/)
+  expect(isKept()).toBe(true)
+
+  await askToRemove()
+  await choose('削除')
+  await screen.findByText('この端末から削除しました')
+  expect(isKept()).toBe(false)
+})
+
+test('a keychain that will not open leaves a reader, told why, until a retry opens it', async () => {
+  await prepareDevice(await device())
+  const unlock = lockKeychain()
+  await render(<App />)
+  await choose('対処方法を見る')
+  await press('再試行')
+  await screen.findByText('まだ開けません')
+  expect(screen.queryByTestId('account-row')).toBeNull()
+  unlock()
+  await press('再試行')
+  await screen.findByTestId('compose-open')
+  expect(useSessionStore.getState().session.pubkey).toBe(hinata.pubkey)
 })
