@@ -9,6 +9,7 @@ import {
   referenceOf,
   stampAfter,
   type Tag,
+  tagsNamed,
   tagValue,
   tagValues,
   type Template,
@@ -18,7 +19,12 @@ import {Kind} from './kinds'
 
 export type BadgeFields = {name: string; description: string; image?: string}
 
-export type Badge = BadgeFields & {address: string; issuer: string}
+export type Badge = BadgeFields & {
+  address: string
+  issuer: string
+  /** For lists, where the image would be a needless megapixel. */
+  thumbnail?: string
+}
 
 /** `definition` is the badge's address. */
 export type Award = {definition: string; recipients: string[]}
@@ -29,16 +35,32 @@ export type WornBadge = {definition: string; award: string}
 const isBadgeAddress = (text = '') =>
   parseAddress(text)?.kind === Kind.BadgeDefinition
 
+/** A list's 48 points, on the densest screens. */
+const THUMBNAIL_PIXELS = 144
+
+/** The smallest thumbnail that is large enough. One with no stated size is taken to be. */
+const thumbnailOf = (event: NostrEvent): string | undefined =>
+  tagsNamed(event, 'thumb')
+    .map(([, url, size = '']) => ({
+      url: webUrl(url),
+      width: parseInt(size, 10) || THUMBNAIL_PIXELS,
+    }))
+    .filter(({url, width}) => url && width >= THUMBNAIL_PIXELS)
+    .sort((a, b) => a.width - b.width)[0]?.url
+
 export function readBadge(event: NostrEvent | undefined): Badge | undefined {
   if (event?.kind !== Kind.BadgeDefinition) return undefined
   const name = tagValue(event, 'name')?.trim() || tagValue(event, 'd')?.trim()
   if (!name) return undefined
+  const image =
+    webUrl(tagValue(event, 'image')) ?? webUrl(tagValue(event, 'thumb'))
   return {
     address: referenceOf(event),
     issuer: event.pubkey,
     name,
     description: tagValue(event, 'description')?.trim() ?? '',
-    image: webUrl(tagValue(event, 'image')) ?? webUrl(tagValue(event, 'thumb')),
+    image,
+    thumbnail: thumbnailOf(event) ?? image,
   }
 }
 

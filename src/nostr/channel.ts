@@ -16,6 +16,7 @@ import {
 import type {Filter} from './filter'
 import {Kind} from './kinds'
 import type {Lookup} from './lookups'
+import {positionalTags} from './thread'
 
 export const MAX_CHANNEL_NAME = 60
 export const MAX_CHANNEL_ABOUT = 1000
@@ -150,9 +151,10 @@ export const channelMessageTemplate = (
 })
 
 /** The message that a channel's or a live chat's message answers. */
-export const answeredBy = (message: NostrEvent): string | undefined =>
-  tagsNamed(message, 'e').find(
-    ([, id, , marker]) =>
-      isHex32(id) &&
-      (marker === 'reply' || (!marker && id !== channelOf(message))),
-  )?.[1]
+export function answeredBy(message: NostrEvent): string | undefined {
+  const channel = channelOf(message)
+  const marked = tagsNamed(message, 'e').filter(tag => tag[3] === 'reply')
+  return [...positionalTags(message), ...marked]
+    .flatMap(([, id]) => (isHex32(id) && id !== channel ? id : []))
+    .at(-1)
+}

@@ -24,8 +24,16 @@ export type EventPointer = {
 
 export type Pointer = PersonPointer | EventPointer
 
+/** A code has one byte for each field's length, and nostr-tools throws beyond it. */
+const fitsInCode = (field: string) => byteLength(field) < 256
+
 /** Reads an npub, nprofile, note, nevent or naddr however it was typed. Never an nsec. */
 export function readCode(typed: string): Pointer | undefined {
+  const address = parseAddress(typed)
+  if (address && !fitsInCode(address.d)) {
+    const {kind, pubkey: author} = address
+    return {type: 'event', reference: typed, kind, author, hints: []}
+  }
   const code = fold(typed)
     .replace(/\s/g, '')
     .replace(/^(nostr:(\/\/)?|@)/, '')
@@ -82,13 +90,14 @@ export function readEventCode(code: string): EventPointer | undefined {
 
 export const personCode = (pubkey: string): string => npubEncode(pubkey)
 
-/** A nevent for an id, an naddr for an address. */
+/** A nevent for an id, an naddr for an address. One too long for that stands for itself, inside the app. */
 export function referenceCode(
   reference: Reference,
   {hints = [], kind, author}: Partial<EventPointer> = {},
 ): string {
-  const relays = hints.slice(0, 2)
+  const relays = hints.filter(fitsInCode).slice(0, 2)
   const address = parseAddress(reference)
+  if (address && !fitsInCode(address.d)) return reference
   return address
     ? naddrEncode({...address, identifier: address.d, relays})
     : neventEncode({id: reference, kind, author, relays})
@@ -99,8 +108,7 @@ export function eventCode(
   hints: readonly string[] = [],
 ): string {
   const address = addressOf(event)
-  // An naddr has room for 255 bytes of identifier.
-  const fits = address && byteLength(parseAddress(address)?.d ?? '') < 256
+  const fits = address && fitsInCode(parseAddress(address)?.d ?? '')
   return referenceCode(fits ? address : event.id, {
     hints: [...hints],
     kind: event.kind,

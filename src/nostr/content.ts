@@ -100,6 +100,10 @@ export function parseContent(
         ? {type: 'url', text: content.slice(at, end)}
         : undefined
     }
+    // In npub1…@example.com or example.com/npub1…, a bare code is part of an address.
+    const after = content.slice(at + text.length, at + text.length + 2)
+    const isInAddress = /[/=]/.test(before) || /^(@|\.[a-z])/.test(after)
+    if (isInAddress && !text.includes(':')) return undefined
     const pointer = readCode(text)
     return pointer && {...pointer, text}
   }

@@ -143,12 +143,15 @@ export const isCurrent = (event: NostrEvent, now: number): boolean =>
   event.created_at <= now + CLOCK_TOLERANCE &&
   (expiryOf(event) ?? Infinity) > now
 
-/** Drops lone surrogates and U+007F, which relays serialise differently and then reject. */
+/**
+ * Drops what relays serialise in more than one way, and then reject for a wrong id: lone surrogates,
+ * U+007F, and the controls that NIP-01 leaves verbatim but JSON escapes. A vertical tab is a line break.
+ */
 export function cleanTemplate(template: Template): Template {
   const clean = (text: string) =>
     text.replace(
-      /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff\x7f]/g,
-      found => (found.length === 2 ? found : ''),
+      /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff\0-\x07\v\x0e-\x1f\x7f]/g,
+      found => (found.length === 2 ? found : found === '\v' ? '\n' : ''),
     )
   return {
     ...template,

@@ -1,6 +1,7 @@
 import type {Filter} from 'nostr-tools/filter'
 
 import {chunk} from '#/lib/collections'
+import {byteLength} from '#/lib/text'
 
 import type {NostrEvent} from './event'
 
@@ -10,6 +11,14 @@ export type {Filter}
 const VALUES_PER_REQUEST = 500
 const TAG_VALUES_PER_FILTER = 200
 const FILTERS_PER_REQUEST = 10
+
+/** strfry refuses a whole request for one longer tag value, so such a value travels alone. */
+const LONGEST_VALUE_BYTES = 255
+
+const isOverlong = (value: string | number) =>
+  typeof value === 'string' &&
+  value.length * 3 > LONGEST_VALUE_BYTES &&
+  byteLength(value) > LONGEST_VALUE_BYTES
 
 const listsOf = (filter: Filter) =>
   Object.entries<unknown>(filter).filter(
@@ -47,8 +56,13 @@ export function splitFilter(filter: Filter): Filter[] {
   return listsOf(filter).reduce<Filter[]>(
     (parts, [field, list]) => {
       const size = field[0] === '#' ? TAG_VALUES_PER_FILTER : VALUES_PER_REQUEST
+      const usual = list.filter(value => !isOverlong(value))
+      const lists = [
+        ...chunk(usual, size),
+        ...chunk(list.filter(isOverlong), 1),
+      ]
       return parts.flatMap(part =>
-        chunk(list, size).map(values => ({...part, [field]: values})),
+        lists.map(values => ({...part, [field]: values})),
       )
     },
     [filter],
@@ -58,8 +72,13 @@ export function splitFilter(filter: Filter): Filter[] {
 /** Packs filters into as few requests as relays accept. */
 export function packRequests(filters: readonly Filter[]): Filter[][] {
   const requests: Filter[][] = []
+  const alone: Filter[][] = []
   let room = 0
   for (const filter of filters.flatMap(splitFilter)) {
+    if (listsOf(filter).some(([, list]) => list.some(isOverlong))) {
+      alone.push([filter])
+      continue
+    }
     const size = listsOf(filter).reduce(
       (sum, [field, list]) => (field === 'kinds' ? sum : sum + list.length),
       0,
@@ -73,5 +92,5 @@ export function packRequests(filters: readonly Filter[]): Filter[][] {
       room = VALUES_PER_REQUEST - size
     }
   }
-  return requests
+  return [...requests, ...alone]
 }

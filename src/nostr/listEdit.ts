@@ -70,6 +70,8 @@ export const profileEdits = (
 export function entryKey(entry: readonly Tag[]): string {
   const [name, value = ''] = entry.at(-1) ?? []
   if (name === 'word') return `word ${fold(value).trim()}`
+  // A muted hashtag is listed, and so removed, as an NG word.
+  if (name === 't') return `word #${fold(value).trim()}`
   const relay = (name === 'r' || name === 'relay') && parseRelayUrl(value)
   return `${name} ${relay && 'url' in relay ? relay.url : value}`
 }

@@ -42,6 +42,11 @@ function playable(event: NostrEvent, tag: string): string | undefined {
   return urls.find(url => /\.m3u8($|\?)/i.test(url)) ?? urls[0]
 }
 
+function timeOf(event: NostrEvent, tag: string): number | undefined {
+  const seconds = tagValue(event, tag) ?? ''
+  return /^[1-9]\d{0,9}$/.test(seconds) ? Number(seconds) : undefined
+}
+
 export function readLiveEvent(
   event: NostrEvent | undefined,
 ): LiveEvent | undefined {
@@ -59,7 +64,6 @@ export function readLiveEvent(
   const host =
     [...roles].find(([, role]) => role === 'host')?.[0] ?? event.pubkey
   roles.delete(host)
-  const starts = tagValue(event, 'starts') ?? ''
   return {
     address: referenceOf(event),
     event,
@@ -68,7 +72,7 @@ export function readLiveEvent(
     image: webUrl(tagValue(event, 'image')),
     streaming,
     recording,
-    starts: /^[1-9]\d{0,9}$/.test(starts) ? Number(starts) : undefined,
+    starts: timeOf(event, 'starts'),
     host,
     participants: [
       {pubkey: host, role: 'host'},
@@ -78,13 +82,14 @@ export function readLiveEvent(
 }
 
 export function liveStateOf(
-  {event, starts}: LiveEvent,
+  {event, starts, streaming}: LiveEvent,
   now: number,
 ): LiveState {
   const stated = tagValue(event, 'status')?.toLowerCase()
+  const isOver = !streaming || (timeOf(event, 'ends') ?? Infinity) <= now
   const state =
     LIVE_STATES.find(name => name === stated) ??
-    (starts && starts > now ? 'planned' : 'ended')
+    (starts && starts > now ? 'planned' : isOver ? 'ended' : 'live')
   return state === 'live' && now - event.created_at > STALE_AFTER
     ? 'ended'
     : state

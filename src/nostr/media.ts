@@ -21,7 +21,10 @@ export function readPictures(
   for (const {type, text: url} of segments) {
     if (type !== 'url') continue
     const field = described.get(url)
-    if (!(field?.('m')?.startsWith('image/') ?? looksLikeImage(url))) continue
+    const [, medium] =
+      /^(image|video|audio|text)\//i.exec(field?.('m') ?? '') ?? []
+    // Hosts often report an image as `application/octet-stream`, which says nothing.
+    if (!(medium ? /image/i.test(medium) : looksLikeImage(url))) continue
     const [width = 0, height = 0] = field?.('dim')?.split('x').map(Number) ?? []
     const aspectRatio = width > 0 && height > 0 ? width / height : undefined
     pictures.set(url, {url, alt: field?.('alt'), aspectRatio})

@@ -24,7 +24,13 @@ import {isPost, threadRootOf} from './thread'
 /** A thread's value is the reference of its root. */
 export type Mute = {type: 'user' | 'word' | 'thread'; value: string}
 
-export type Mutes = {users: string[]; words: string[]; threads: Reference[]}
+export type Mutes = {
+  users: string[]
+  words: string[]
+  threads: Reference[]
+  /** Muted by another client. The NG word `#topic` takes one off the list. */
+  hashtags?: string[]
+}
 
 /** A mute list's public tags, and those in its encrypted content. */
 export type MuteTags = {open: readonly Tag[]; secret: readonly Tag[]}
@@ -64,15 +70,22 @@ export function editMutes(
 
 export function readMutes({open, secret}: MuteTags): Mutes {
   const values = (name: string) => tagValues({tags: [...open, ...secret]}, name)
+  const words = (name: string) =>
+    unique(values(name).map(normalizeWord).filter(Boolean))
   return {
     users: unique(values('p').filter(isHex32)),
-    words: unique(values('word').map(normalizeWord).filter(Boolean)),
+    words: words('word'),
+    hashtags: words('t'),
     threads: unique([
       ...values('e').filter(isHex32),
       ...values('a').filter(parseAddress),
     ]),
   }
 }
+
+/** The NG words as settings lists them, muted hashtags included. */
+export const listedWords = ({words, hashtags = []}: Mutes): string[] =>
+  unique([...hashtags.map(tag => `#${tag}`), ...words])
 
 export type MuteRule = {
   hidesUser(pubkey: string): boolean
@@ -118,8 +131,14 @@ export function compileMutes(
     const folded = fold(text)
     return mutes.words.some(word => folded.includes(word))
   }
+  const hashtags = new Set(mutes.hashtags)
+  const isMutedTag = (tag: string) => hashtags.has(fold(tag))
+  const holdsHashtag = (text: string) =>
+    /[#＃]/.test(text) &&
+    parseContent(text).some(s => s.type === 'hashtag' && isMutedTag(s.tag))
   const hidesText = (text: string) =>
-    mutes.words.length > 0 && holdsWord(text) && holdsWord(withoutCodes(text))
+    (hashtags.size > 0 && holdsHashtag(text)) ||
+    (mutes.words.length > 0 && holdsWord(text) && holdsWord(withoutCodes(text)))
   const inMutedThread = (event: NostrEvent) =>
     threads.size > 0 &&
     (threads.has(threadRootOf(event)) || threads.has(referenceOf(event)))
@@ -131,6 +150,7 @@ export function compileMutes(
       verdict =
         users.has(event.pubkey) ||
         inMutedThread(event) ||
+        (hashtags.size > 0 && tagValues(event, 't').some(isMutedTag)) ||
         (!isRepost(event) && hidesText(wordsOf(event)))
       verdicts.set(event, verdict)
     }
@@ -152,7 +172,8 @@ export function compileMutes(
     return shown ? hidesItself(shown) : users.has(target.author ?? '')
   }
 
-  const isEmpty = users.size + threads.size + mutes.words.length === 0
+  const isEmpty =
+    users.size + threads.size + hashtags.size + mutes.words.length === 0
   return {
     hidesUser: pubkey => users.has(pubkey),
     hidesThread: root => threads.has(root),

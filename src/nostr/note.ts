@@ -36,6 +36,20 @@ export function citationTags(text: string): Tag[] {
   })
 }
 
+/** Other clients link only `nostr:` URIs (NIP-27), so a pasted code becomes one. */
+function withCodesAsUris(text: string): string {
+  const segments = parseContent(text)
+  const isCode = (i: number) =>
+    segments[i]?.type === 'person' || segments[i]?.type === 'event'
+  return segments
+    .map(({text: run}, i) => {
+      if (isCode(i)) return `nostr:${run.toLowerCase().replace('nostr:', '')}`
+      // A mention is drawn with its own @.
+      return isCode(i + 1) ? run.replace(/[@＠]$/, '') : run
+    })
+    .join('')
+}
+
 export type NoteParts = {
   parent?: NostrEvent
   /** A relay that has the parent. */
@@ -53,7 +67,7 @@ export function noteTemplate(
   {parent, parentRelay, quotes = [], images, emoji = []}: NoteParts = {},
 ): Template {
   const content = [
-    text,
+    withCodesAsUris(text),
     ...(images?.urls ?? []),
     ...quotes.map(code => `nostr:${code}`),
   ]

@@ -85,6 +85,10 @@ export function editProfile(
     for (const name of [key, ...older.filter(name => name in fields)])
       fields[name] = value || undefined
   }
+  // NIP-24 wants `name` always, since some clients show nothing else.
+  const renamed = changes.some(({field}) => /^(name|displayName)$/.test(field))
+  const texts = profileTexts({content: JSON.stringify(fields), tags: []})
+  if (renamed && !texts.name) fields.name = texts.displayName || undefined
   const after = JSON.stringify(fields)
   return after === before ? content : after
 }

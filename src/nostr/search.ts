@@ -33,13 +33,16 @@ function searchedText(event: NostrEvent): string {
   return [name, displayName, about, nip05].join('\n')
 }
 
+/** NIP-50's `key:value` words steer the relay, and are not looked for in the text. */
+const EXTENSION = /^(include|domain|language|sentiment|nsfw):\S/
+
 /** Some relays ignore the `search` field, so every result is checked again. */
 export function matchesSearch(
   event: NostrEvent,
   words: readonly string[],
 ): boolean {
   const text = fold(searchedText(event))
-  return words.every(word => text.includes(fold(word)))
+  return words.every(word => EXTENSION.test(word) || text.includes(fold(word)))
 }
 
 /** Clients lowercase the tag, but not all of them fold its width. */

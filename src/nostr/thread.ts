@@ -1,6 +1,7 @@
 import {unique} from '#/lib/collections'
 
 import type {EventPointer} from './codes'
+import {parseContent} from './content'
 import {
   addressOf,
   isHex32,
@@ -27,6 +28,8 @@ export type Thread = {root: EventPointer; parent: EventPointer}
 /** Relays refuse events with very many tags, and nobody reads a reply to more people. */
 const MOST_PEOPLE = 100
 
+const MARKERS = ['root', 'reply', 'mention']
+
 function pointerOf(tag: Tag | undefined): EventPointer | undefined {
   const [name = '', reference = '', hint, ...rest] = tag ?? []
   const address = /^a$/i.test(name) ? parseAddress(reference) : undefined
@@ -42,41 +45,53 @@ function pointerOf(tag: Tag | undefined): EventPointer | undefined {
 
 function readComment(event: NostrEvent): Partial<Thread> {
   const first = (name: string) => pointerOf(tagsNamed(event, name)[0])
-  const root = first('A') ?? first('E')
+  const byRootId = first('E')
+  const rootKind = Number(tagValue(event, 'K')) || undefined
+  const root = first('A') ?? (byRootId && {...byRootId, kind: rootKind})
   const [byId, byAddress] = [first('e'), first('a')]
   const k = tagValue(event, 'k')
   const isAddressed = k === undefined || k === String(byAddress?.kind)
   return {root, parent: (isAddressed ? byAddress : undefined) ?? byId}
 }
 
-function readNote(event: NostrEvent): Partial<Thread> {
-  const usable = event.tags.filter(
-    tag => (tag[0] === 'e' || tag[0] === 'a') && pointerOf(tag),
+/** The `e` and `a` tags with no marker, whose position says what they are. Quotes are left out. */
+export function positionalTags(event: NostrEvent): Tag[] {
+  const unmarked = event.tags.filter(
+    tag =>
+      (tag[0] === 'e' || tag[0] === 'a') &&
+      !MARKERS.includes(tag[3] ?? '') &&
+      pointerOf(tag),
   )
-  const marked = (marker: string) => {
-    const tags = usable.filter(tag => tag[3] === marker)
-    return pointerOf(tags.find(tag => tag[0] === 'a') ?? tags[0])
-  }
-  const [root, parent] = [marked('root'), marked('reply')]
-  if (root || parent) return {root, parent}
-
-  // Old clients marked nothing: the first is the root and the last the parent, quotes aside.
+  if (unmarked.length === 0) return unmarked
   const quoted = new Set([
     ...tagValues(event, 'q'),
-    ...[...event.content.matchAll(/#\[(\d+)\]/g)].map(
-      ([, index]) => event.tags[Number(index)]?.[1],
+    ...parseContent(event.content, event.tags).flatMap(segment =>
+      segment.type === 'event' ? segment.reference : [],
     ),
   ])
-  const unmarked = usable.filter(
-    tag => tag[3] !== 'mention' && !quoted.has(tag[1]),
-  )
+  return unmarked.filter(([, reference = '']) => !quoted.has(reference))
+}
+
+function readNote(event: NostrEvent): Partial<Thread> {
+  const marked = (marker: string) => {
+    const tags = event.tags.filter(tag => tag[3] === marker && pointerOf(tag))
+    const named = (name: string) => tags.find(tag => tag[0] === name)
+    return pointerOf(named('a') ?? named('e'))
+  }
+  const [root, parent] = [marked('root'), marked('reply')]
+  if (root) return {root, parent}
+
+  // Old clients marked nothing, or only the parent: the first is the root and the last the parent.
+  const unmarked = positionalTags(event)
   const ids = unmarked.filter(([name]) => name === 'e')
+  // A web link to an article holds its naddr too.
   const article = event.content.includes('naddr1')
     ? undefined
-    : unmarked.find(
-        ([name, a]) => name === 'a' && a?.startsWith(`${Kind.Article}:`),
-      )
-  return {root: pointerOf(article ?? ids[0]), parent: pointerOf(ids.at(-1))}
+    : unmarked.find(([, a]) => a?.startsWith(`${Kind.Article}:`))
+  return {
+    root: pointerOf(article ?? ids[0]),
+    parent: parent ?? pointerOf(ids.at(-1)),
+  }
 }
 
 /** The root and parent of a note or comment; `undefined` if it answers nothing. */
@@ -99,13 +114,17 @@ export function replyTo(
   if (parent.kind !== Kind.Note)
     return {kind: Kind.Comment, tags: commentTags(parent, relay)}
   const root = readThread(parent)?.root
-  const people = unique([parent.pubkey, ...tagValues(parent, 'p')])
+  const people = unique([
+    parent.pubkey,
+    root?.author,
+    ...tagValues(parent, 'p'),
+  ])
   const rootTags = root
     ? [
         [
           isHex32(root.reference) ? 'e' : 'a',
           root.reference,
-          root.hints[0] ?? '',
+          root.hints.find(hint => /^wss?:\/\/\S{1,200}$/.test(hint)) ?? '',
           'root',
           ...(root.author ? [root.author] : []),
         ],

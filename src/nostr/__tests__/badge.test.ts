@@ -38,6 +38,7 @@ test('reads the definition and the award of NIP-58', () => {
     name: '勇気',
     description: '勇敢な人へ',
     image: 'https://example.com/b.png',
+    thumbnail: 'https://example.com/t.png',
   })
   expect(isAwardTo(genuine, mio.pubkey, address)).toBe(true)
   expect(isAwardTo(genuine, issuer.pubkey, address)).toBe(false)
