@@ -26,6 +26,7 @@ const config: ExpoConfig = {
     },
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.ACCESS_WIFI_STATE',
@@ -76,7 +77,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    './plugins/withStorageSize.js',
+    './plugins/withGradleSettings.js',
+    './plugins/withLoopback.js',
   ],
 }
 
