@@ -104,7 +104,7 @@ export function Field({
           focused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {before && <View style={styles.before}>{before}</View>}
+        {!!before && <View style={styles.before}>{before}</View>}
         <Input
           {...props}
           style={[styles.input, props.multiline && styles.multiline, style]}

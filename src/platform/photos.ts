@@ -39,7 +39,7 @@ export async function encodePhoto(uri: string): Promise<Photo> {
     let image = await context.renderAsync()
     images.push(image)
     if (Platform.OS === 'web') {
-      // A canvas would turn what is transparent black.
+      // A canvas would turn what is transparent black. Android is patched to paint white.
       const {width, height} = image
       context.extent({width, height, backgroundColor: 'white'})
       images.push((image = await context.renderAsync()))

@@ -41,11 +41,13 @@ function BrokenScreen() {
 
 /** Every tab's stack holds every screen, so any screen can open above any other. */
 function TabStack({first}: {first: Tab}) {
+  // iOS asks the screen in front, which would follow the system's scheme and not the app's.
+  const statusBarStyle = useScheme() === 'dark' ? 'light' : 'dark'
   return (
     <Stack.Navigator
       UNSTABLE_router={drawerFirst}
       initialRouteName={first}
-      screenOptions={{headerShown: false}}
+      screenOptions={{headerShown: false, statusBarStyle}}
       screenLayout={({children}) => (
         <Boundary fallback={<BrokenScreen />}>{children}</Boundary>
       )}>

@@ -11,7 +11,9 @@ import {Linking} from 'react-native'
 import {paths, type RouteName, type Routes, type Tab, TABS} from '#/lib/routes'
 import {readCode} from '#/nostr/codes'
 import {destinationOf} from '#/nostr/destination'
+import {closeLightbox} from '#/state/lightbox'
 import {go} from '#/state/navigation'
+import {showSheet} from '#/state/overlays'
 
 type State = PartialState<NavigationState>
 type Leaf = {name: string; params?: object}
@@ -49,8 +51,18 @@ export function leafFor(path: string): Leaf {
   }
 }
 
+const PREFIX = 'kotozute://'
+
+/** A QR code may spell the scheme in capitals. */
+const pathOf = (url: string) => url.replace(/^[a-z.]+:\/*/i, '')
+
 export const linking: LinkingOptions<Routes> = {
-  prefixes: ['kotozute://', 'nostr:'],
+  prefixes: [PREFIX],
+  // The default gives up after 150 ms, which a busy start can take.
+  async getInitialURL() {
+    const url = await Linking.getInitialURL().catch(() => null)
+    return url ? PREFIX + pathOf(url) : null
+  },
   getStateFromPath: path => stateFor(leafFor(path)),
   getPathFromState(state) {
     const {name = 'Home', params} = findFocusedRoute(state) ?? {}
@@ -65,7 +77,9 @@ export const linking: LinkingOptions<Routes> = {
   // A link that arrives while the app runs opens above what is there, so that no form is lost.
   subscribe() {
     const subscription = Linking.addEventListener('url', ({url}) => {
-      const {name, params} = leafFor(url.replace(/^(kotozute|nostr):/i, ''))
+      const {name, params} = leafFor(pathOf(url))
+      showSheet(undefined)
+      closeLightbox()
       go(name as RouteName, params as never)
     })
     return () => subscription?.remove()

@@ -7,6 +7,7 @@ import Radio from 'lucide-react-native/icons/radio'
 import {useEffect, useEffectEvent, useState} from 'react'
 import {StyleSheet, View} from 'react-native'
 
+import {Boundary} from '#/components/Boundary'
 import {Button} from '#/components/Button'
 import {Icon} from '#/components/Icon'
 import {Text} from '#/components/Text'
@@ -15,9 +16,18 @@ import {contentWarningOf} from '#/nostr/note'
 import {openLink} from '#/state/navigation'
 import {radius, space, themed} from '#/theme'
 
+/**
+ * Android guesses the format from the end of the path alone. It would take `.ism` for
+ * Smooth Streaming, which expo-video leaves out, and throw where nobody can catch it.
+ */
+const HLS = /m3u8|\.isml?\b/i
+
 function Video({url, onFail}: {url: string; onFail(): void}) {
   const styles = useStyles()
-  const player = useVideoPlayer(url)
+  const player = useVideoPlayer({
+    uri: url,
+    contentType: HLS.test(url) ? 'hls' : 'auto',
+  })
   const fail = useEffectEvent(onFail)
   useEffect(() => {
     let started = false
@@ -59,8 +69,14 @@ export function Stream({live, state}: {live: LiveEvent; state: LiveState}) {
   }[state]
 
   function content() {
-    if (url && stage === 'playing')
-      return <Video url={url} onFail={() => setStage('failed')} />
+    if (url && stage === 'playing') {
+      return (
+        // iOS throws for an address that it cannot parse, which must not take the chat with it.
+        <Boundary key={url}>
+          <Video url={url} onFail={() => setStage('failed')} />
+        </Boundary>
+      )
+    }
     if (url && stage === 'failed') {
       return (
         <View style={styles.failure}>

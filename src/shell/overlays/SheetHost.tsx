@@ -87,6 +87,8 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room left for that is given back.
+      keyboardVerticalOffset={-bottom}
       style={[styles.stage, {paddingTop: top + space.xxl}]}>
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.scrim, {opacity: progress}]}>

@@ -15,8 +15,8 @@ import {COLUMN, HAIRLINE, radius, SHADOW, space, themed} from '#/theme'
 const dismiss = () => useOverlays.setState({toast: undefined})
 
 function durationOf({action, tone}: Toast): number {
-  if (action) return 20_000
-  return tone === 'error' ? 8000 : 2500
+  if (tone === 'error') return action ? 20_000 : 8000
+  return action ? 6000 : 2500
 }
 
 export function ToastHost() {
@@ -36,10 +36,7 @@ export function ToastHost() {
   return (
     // Below the header, whose buttons stay within reach.
     <View style={[styles.stage, {top: top + 58}]}>
-      <View
-        testID="toast"
-        role="alert"
-        style={[styles.toast, !failed && !action && styles.passing]}>
+      <View testID="toast" role="alert" style={styles.toast}>
         <View style={[styles.disc, failed && styles.failed]}>
           <Icon
             icon={failed ? CircleAlert : Check}
@@ -85,6 +82,8 @@ const useStyles = themed(colors => ({
   },
   toast: {
     ...SHADOW,
+    // It lies over a screen's tabs, so only its buttons take taps.
+    pointerEvents: 'box-none',
     width: '100%',
     maxWidth: COLUMN - space.xxxl,
     flexDirection: 'row',
@@ -95,8 +94,8 @@ const useStyles = themed(colors => ({
     borderColor: colors.outline,
     backgroundColor: colors.background,
   },
-  passing: {pointerEvents: 'none'},
   disc: {
+    pointerEvents: 'none',
     width: 32,
     height: 32,
     borderRadius: radius.full,
@@ -105,5 +104,10 @@ const useStyles = themed(colors => ({
     backgroundColor: colors.accentFill,
   },
   failed: {backgroundColor: colors.negativeFill},
-  text: {flex: 1, paddingVertical: 14, paddingHorizontal: space.sm},
+  text: {
+    pointerEvents: 'none',
+    flex: 1,
+    paddingVertical: 14,
+    paddingHorizontal: space.sm,
+  },
 }))
