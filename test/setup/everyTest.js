@@ -16,6 +16,13 @@ console.error = (...args) => {
     errors.push(message)
 }
 
+// The draggable list passes dependency arrays for the web's sake. A phone ignores them.
+const {warn} = console
+console.warn = (...args) => {
+  if (!/Dependencies should only be used on the web/.test(args[0]))
+    warn(...args)
+}
+
 afterEach(() => {
   if (errors.length > 0)
     throw new Error(`console.error: ${errors.splice(0).join('\n\n')}`)

@@ -11,3 +11,24 @@ jest.mock(
     installUIRuntimeBindings() {},
   }),
 )
+
+// The preset's Modal never reports that it has gone, which iOS does and sheets wait for.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const {createElement, useEffect, useEffectEvent} = require('react')
+  function Modal({visible = true, ...props}) {
+    const dismissed = useEffectEvent(() => {
+      if (require('react-native').Platform.OS === 'ios') props.onDismiss?.()
+    })
+    useEffect(
+      () => (visible ? () => void setTimeout(dismissed) : undefined),
+      [visible],
+    )
+    return visible ? createElement('Modal', props) : null
+  }
+  return {__esModule: true, default: Modal}
+})
+
+// Metro gives a phone the source, where Jest would load a build with outdated worklets.
+jest.mock('react-native-draggable-flatlist', () =>
+  jest.requireActual('react-native-draggable-flatlist/src'),
+)
