@@ -291,3 +291,34 @@ test('removal warns, names what is unsent, offers a backup, and ends in reader m
   await app.visit('/accounts')
   await expect(shownText(page, '読むだけのモード')).toBeVisible()
 })
+
+test('storage that cannot be decrypted asks for the key again, and the account then posts', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', {as: hinata})
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .toContain(`record/${hinata.pubkey}`)
+  await app.visit('/sample/emoji/niko.png')
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('kotozute-secrets')
+    await new Promise(done => (opening.onsuccess = done))
+    const transaction = opening.result.transaction('secrets', 'readwrite')
+    transaction.objectStore('secrets').openCursor().onsuccess = ({target}) => {
+      const cursor = target.result
+      cursor?.update({...cursor.value, iv: new Uint8Array(12)})
+      cursor?.continue()
+    }
+    await new Promise(done => (transaction.oncomplete = done))
+  })
+  await app.visit()
+  await expect(shownText(page, '秘密鍵を読み出せません')).toBeVisible()
+  await button(page, '鍵をインポート').click()
+  await shown(page, 'key-import-input').fill(hinata.nsec)
+  await shown(page, 'key-import-submit').click()
+  await expect(shown(page, 'compose-open')).toBeVisible()
+  await app.visit()
+  await app.post('戻りました')
+  await expect(shown(page, 'post')).toContainText('戻りました')
+})

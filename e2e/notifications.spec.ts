@@ -300,3 +300,31 @@ test('5,000 reactions in 80 emoji are counted exactly, and the drawer answers me
   )
   expect((await chipsOf(group)).sort()).toEqual(recount.sort())
 })
+
+test('opening finds what was sent late while the app was closed, and today says when a relay is down', async ({
+  app,
+  page,
+  site,
+}) => {
+  const noon = Date.parse('2025-06-10T03:00:00Z') / 1000
+  const like = (who, created_at) => reaction(who, post, '+', {created_at})
+  site.seed([post, ...NAMES, like(mio, noon), like(mio, now())])
+  await app.open('/', {as: hinata})
+  const drawer = await openDrawer(page)
+  const groups = shown(page, 'notification-group')
+  await expect(groups).toHaveCount(2)
+  await page.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, text]) =>
+        key.endsWith('/inbox') && text.split('"since":0').length === 3,
+    ),
+  )
+  await app.visit('/sample/emoji/niko.png')
+  site.seed([like(ren, noon + 60), like(sota, noon - 30 * 86_400)])
+  site.relays[1].switches.dead = true
+  await app.visit()
+  await openDrawer(page)
+  await expect(groups).toContainText([/みお/, /蓮さん、みおさん/, /そうた/])
+  await expect(drawer).toContainText('今日一部を取得できません')
+  await expect(drawer).not.toContainText(/\)一部を取得できません/)
+})

@@ -29,8 +29,8 @@ const offerReimport = async () =>
 const offerRetry = async () =>
   useAccounts.getState().unreadable &&
   (await confirm({
-    title: t`鍵の保管場所を開けません`,
-    body: t`鍵やデータは消していません。開けるようになるまでは、読むだけのモードで使えます。`,
+    title: t`鍵を開けません`,
+    body: t`端末の鍵の保管場所を読み出せません。鍵やデータは消していません。開けるようになるまでは、読むだけのモードで使えます。`,
     label: t`対処方法を見る`,
   })) &&
   go('Accounts')

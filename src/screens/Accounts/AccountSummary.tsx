@@ -5,20 +5,21 @@ import {Avatar} from '#/components/Avatar'
 import {PersonName} from '#/components/PersonName'
 import {Text} from '#/components/Text'
 import type {Account} from '#/keys/keyStore'
-import {shortPersonCode} from '#/nostr/codes'
+import {personCode, shortPersonCode} from '#/nostr/codes'
 import {useProfile} from '#/state/queries/profile'
 
 /** An account's avatar, name and label, filling a row. */
 export function AccountSummary({account}: {account: Account}) {
   const {pubkey, label, hasSecret} = account
-  const code = shortPersonCode(pubkey)
-  const hasName = useProfile(pubkey).label !== code
+  // Whole, because the short form would be shortened again on a narrow screen.
+  const code = personCode(pubkey)
+  const hasName = useProfile(pubkey).label !== shortPersonCode(pubkey)
   return (
     <View style={styles.summary}>
       <Avatar pubkey={pubkey} size={42} />
       <View style={styles.names}>
         <Text bold size={16} numberOfLines={1}>
-          <PersonName pubkey={pubkey} size={16} />
+          {hasName ? <PersonName pubkey={pubkey} size={16} /> : code}
         </Text>
         {(!!label || hasName) && (
           <Text color="secondary" numberOfLines={1}>

@@ -5,7 +5,7 @@ import IdCard from 'lucide-react-native/icons/id-card'
 import KeyRound from 'lucide-react-native/icons/key-round'
 import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import {useEffect, useEffectEvent, useRef, useState} from 'react'
-import {View} from 'react-native'
+import {type TextInputInstance, View} from 'react-native'
 
 import {Button} from '#/components/Button'
 import {Callout} from '#/components/Callout'
@@ -184,11 +184,12 @@ export function CheckStep({
   onBack,
 }: Next & Back & {asked: number[]}) {
   const typed = useRef<Record<number, string>>({})
+  const lastField = useRef<TextInputInstance>(null)
   const [errors, setErrors] = useState<Record<number, string>>({})
   const errorFor = (number: number) =>
     compact(typed.current[number] ?? '').length === GROUP_LENGTH
       ? t`一致しません。控えが正しいか、鍵と見比べてください。`
-      : t`この番号の${GROUP_LENGTH}文字だけを入力してください。`
+      : t`この番号の${GROUP_LENGTH}文字を入力してください。`
   const check = useAction(async () => {
     const {wrong, progress} = await checkBackup(typed.current)
     setErrors(Object.fromEntries(wrong.map(n => [n, errorFor(n)])))
@@ -201,6 +202,7 @@ export function CheckStep({
       {asked.map(number => {
         const last = number * GROUP_LENGTH
         const first = last - GROUP_LENGTH + 1
+        const isLast = number === asked.at(-1)
         return (
           <Field
             {...UNLEARNED_INPUT}
@@ -209,7 +211,11 @@ export function CheckStep({
             label={t`${number}番（先頭から${first}〜${last}文字目）`}
             keyboardType={VISIBLE_KEY_KEYBOARD}
             error={errors[number]}
-            onSubmitEditing={() => number === asked.at(-1) && check.run()}
+            ref={isLast ? lastField : undefined}
+            returnKeyType={isLast ? 'done' : 'next'}
+            onSubmitEditing={() =>
+              isLast ? check.run() : lastField.current?.focus()
+            }
             onChangeText={text => (typed.current[number] = text)}
           />
         )
@@ -230,6 +236,7 @@ export function NameStep({onBack}: Back) {
         testID="key-create-name"
         label={t`表示名（任意）`}
         hint={t`誰にでも公開されます。あとからプロフィールで変えられます。`}
+        returnKeyType="done"
         onChangeText={text => (typed.current = text)}
       />
       <StepButtons label={t`完了`} action={finish} onBack={onBack} />

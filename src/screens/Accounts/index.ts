@@ -6,10 +6,10 @@ import {ExportScreen} from './ExportScreen'
 import {ImportScreen} from './ImportScreen'
 import {ShowScreen} from './ShowScreen'
 
-export const accountScreens: Screens = {
+export const accountScreens = {
   Accounts: {component: AccountsScreen},
   KeyCreate: {component: CreateScreen, fullScreen: true},
   KeyImport: {component: ImportScreen, fullScreen: true},
   KeyShow: {component: ShowScreen, fullScreen: true},
   KeyExport: {component: ExportScreen, fullScreen: true},
-}
+} satisfies Screens

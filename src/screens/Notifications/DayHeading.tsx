@@ -37,7 +37,7 @@ export function DayHeading({start, pinned}: {start: number; pinned: boolean}) {
         {label}
       </Text>
       {progress !== 'complete' && (
-        <Text size={12} color="secondary" numberOfLines={1}>
+        <Text size={12} color="secondary">
           {progress === 'loading' ? t`集計中…` : t`一部を取得できません`}
         </Text>
       )}
@@ -50,7 +50,8 @@ const useStyles = themed(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: space.sm,
+    flexWrap: 'wrap',
+    columnGap: space.sm,
     paddingVertical: 6,
     paddingHorizontal: space.lg,
     borderBottomWidth: HAIRLINE,

@@ -160,7 +160,7 @@ const styles = StyleSheet.create({
   },
   words: {gap: space.xxs, minHeight: TOUCH},
   foot: {gap: space.sm, marginBottom: -6},
-  menu: {marginLeft: 'auto', marginRight: -space.sm},
+  menu: {marginLeft: 'auto', marginRight: -space.md},
   indented: {paddingLeft: ICON_COLUMN},
   end: {flexDirection: 'row', flexWrap: 'wrap', paddingLeft: ICON_COLUMN - 14},
 })
