@@ -54,6 +54,12 @@ const gradle = read('android/gradle.properties')
 assert.match(gradle, /^AsyncStorage_db_size_in_MB=64$/m)
 assert.match(gradle, /^expo\.webp\.animated=true$/m)
 
+// Gradle would otherwise take the prebuilt library, which lacks the patch that paints a clear picture white.
+assert.deepEqual(
+  JSON.parse(read('package.json')).expo.autolinking.android.buildFromSource,
+  globSync('patches/expo-*').map(file => /expo-[^+]+/.exec(file)?.[0]),
+)
+
 const ios = read('ios/*/Info.plist')
 const purposes = [
   ...ios.matchAll(

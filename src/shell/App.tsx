@@ -61,7 +61,7 @@ export function App() {
             <EmptyState
               icon={TriangleAlert}
               message={t`保存されたデータを開けません`}
-              hint={t`データは消していません。端末のロックを解除し、ブラウザではサイトデータの保存を許可してからお試しください。`}
+              hint={t`データは消していません。端末の空き容量を確かめ、ブラウザではサイトデータの保存を許可してからお試しください。`}
               action={{label: t`再試行`, onPress: () => setStage('starting')}}
             />
           )}
