@@ -157,6 +157,30 @@ export class RelayPool {
     }
   }
 
+  /**
+   * Asks one relay for a few events and stays for newer ones, however they are dated.
+   * `onAnswer` follows each EOSE once all before it is verified.
+   */
+  mirror(
+    relay: string,
+    filters: Filter[],
+    {onAnswer, onEnd}: {onAnswer(): void; onEnd(): void},
+  ): Stop {
+    const matches = compileFilters(filters)
+    let verified: Promise<unknown> = Promise.resolve()
+    return this.connection(relay).request({
+      live: true,
+      filters: () => filters,
+      onEvent: event => {
+        if (!matches(event)) return
+        const check = new Promise(done => this.receive(event, relay, {}, done))
+        verified = verified.then(() => check)
+      },
+      onCaughtUp: () => void verified.then(onAnswer),
+      onEnd,
+    })
+  }
+
   /** Succeeds on the first `OK true` and keeps sending to the rest. */
   publish(event: NostrEvent, relays: readonly string[]): Promise<Receipt> {
     return new Promise(resolve => {
