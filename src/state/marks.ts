@@ -7,7 +7,7 @@ import {repostTemplate} from '#/nostr/repost'
 import {namesOf, sortResponses} from '#/nostr/responses'
 
 import {assertOnline} from './online'
-import {pendingTable, publish, requestDeletion} from './publish'
+import {pendingTable, publish, requestDeletion, writeRelays} from './publish'
 import type {Purpose} from './relays'
 import {type Session, signerOf} from './session'
 
@@ -89,9 +89,10 @@ async function send(
   if (on === own.length > 0) return true
   if (!on) return (await requestDeletion(session, own, purpose)).delivered
   const [relay] = store.seenOn(target.id)
+  // A repost must name a relay, and the one it goes to gets the embedded copy.
   const template =
     mark === REPOST
-      ? repostTemplate(target, relay)
+      ? repostTemplate(target, relay ?? writeRelays(session, {purpose})[0])
       : reactionTemplate(target, mark, relay)
   const created_at = freshStamp(`${target.id} ${mark}`)
   return (await publish(session, {...template, created_at}, {purpose}))

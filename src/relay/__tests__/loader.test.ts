@@ -6,6 +6,7 @@ import {eventually, startPool, startRelay} from '#test/world'
 import {Loader} from '../loader'
 
 const CAP = 12
+const NOW = nowSeconds()
 const fan = person('fan')
 const postId = index => index.toString(16).padStart(64, 'a')
 
@@ -18,7 +19,7 @@ async function countsAfterLoading(likes) {
         fan.sign({
           kind: 7,
           tags: [['e', postId(post)]],
-          created_at: nowSeconds() - post * 100 - i,
+          created_at: NOW - post * 100 - i,
         }),
       ),
     ),

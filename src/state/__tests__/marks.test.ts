@@ -53,3 +53,13 @@ test('a refused mark stays pending only until the next try', async () => {
   expect(pendingTable.all(hinata.pubkey)).toEqual([])
   expect(sentKinds()).toEqual([6, 6])
 })
+
+test('a repost names a relay even when none delivered the post', async () => {
+  const {mark, relay} = await start()
+  await mark(true, REPOST)
+  expect(relay.published[0].tags[0].slice(0, 3)).toEqual([
+    'e',
+    note.id,
+    relay.url,
+  ])
+})
