@@ -5,9 +5,9 @@ import {BadgeEditorScreen} from './BadgeEditorScreen'
 import {BadgeScreen} from './BadgeScreen'
 import {BadgesScreen} from './BadgesScreen'
 
-export const badgeScreens: Screens = {
+export const badgeScreens = {
   Badges: {component: BadgesScreen},
   Badge: {component: BadgeScreen},
   BadgeEditor: {component: BadgeEditorScreen, fullScreen: true},
   BadgeAward: {component: AwardScreen, fullScreen: true},
-}
+} satisfies Screens

@@ -5,9 +5,9 @@ import {EmojiScreen} from './EmojiScreen'
 import {SetEditorScreen} from './SetEditorScreen'
 import {SetScreen} from './SetScreen'
 
-export const emojiScreens: Screens = {
+export const emojiScreens = {
   Emoji: {component: EmojiScreen},
   EmojiSet: {component: SetScreen},
   EmojiSetEditor: {component: SetEditorScreen, fullScreen: true},
   EmojiAdd: {component: AddEmojiScreen, fullScreen: true},
-}
+} satisfies Screens

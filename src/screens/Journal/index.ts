@@ -3,7 +3,7 @@ import type {Screens} from '#/lib/routes'
 import {JournalScreen} from './JournalScreen'
 import {MembersScreen} from './MembersScreen'
 
-export const journalScreens: Screens = {
+export const journalScreens = {
   Journal: {component: JournalScreen},
   JournalMembers: {component: MembersScreen, fullScreen: true},
-}
+} satisfies Screens

@@ -4,8 +4,8 @@ import {ComposeScreen} from './ComposeScreen'
 import {HomeScreen} from './HomeScreen'
 import {PostScreen} from './PostScreen'
 
-export const postScreens: Screens = {
+export const postScreens = {
   Home: {component: HomeScreen},
   Post: {component: PostScreen},
   Compose: {component: ComposeScreen, fullScreen: true},
-}
+} satisfies Screens

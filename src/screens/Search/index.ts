@@ -3,7 +3,7 @@ import type {Screens} from '#/lib/routes'
 import {HashtagScreen} from './HashtagScreen'
 import {SearchScreen} from './SearchScreen'
 
-export const searchScreens: Screens = {
+export const searchScreens = {
   Search: {component: SearchScreen},
   Hashtag: {component: HashtagScreen},
-}
+} satisfies Screens

@@ -6,7 +6,7 @@ import {MutesScreen} from './MutesScreen'
 import {RelaysScreen} from './RelaysScreen'
 import {SettingsScreen} from './SettingsScreen'
 
-export const settingsScreens: Screens = {
+export const settingsScreens = {
   Settings: {component: SettingsScreen},
   FooterItems: {component: FooterScreen},
   Mutes: {component: MutesScreen},
@@ -14,4 +14,4 @@ export const settingsScreens: Screens = {
   Relays: {component: RelaysScreen, fullScreen: true},
   Terms: {component: TermsScreen},
   Licences: {component: LicencesScreen},
-}
+} satisfies Screens

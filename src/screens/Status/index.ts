@@ -3,7 +3,7 @@ import type {Screens} from '#/lib/routes'
 import {EditScreen} from './EditScreen'
 import {StatusScreen} from './StatusScreen'
 
-export const statusScreens: Screens = {
+export const statusScreens = {
   Status: {component: StatusScreen},
   StatusEdit: {component: EditScreen, fullScreen: true},
-}
+} satisfies Screens
