@@ -1,7 +1,9 @@
-import type {TextInputProps} from 'react-native'
+import type {TextInputKeyPressEvent, TextInputProps} from 'react-native'
 
 /** On a phone the return key breaks the line, and only the button sends. */
-export const sendOnEnter = (_send: () => void): TextInputProps => ({})
+export const isSendKey = (_event: TextInputKeyPressEvent): boolean => false
+
+export const KEY_PROPS: TextInputProps = {}
 
 /** A phone's multiline input grows with its text by itself. */
 export const GROWING: object = {}
