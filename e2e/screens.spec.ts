@@ -214,6 +214,26 @@ test('a narrow footer shows part of a further tab, and the open one whole', asyn
   await expect(item('絵文字')).toBeInViewport({ratio: 0.95})
 })
 
+test('tabs tighten to fit, or else show half of one more and bring the chosen one into view', async ({
+  app,
+  page,
+}) => {
+  const item = name => page.getByRole('tab', {name, exact: true})
+  await app.open('/settings/relays', {as: hinata})
+  await expect(item('検索')).toBeInViewport({ratio: 0.98})
+
+  await page.setViewportSize({width: 320, height: 568})
+  await app.visit('/settings')
+  await page.getByRole('radio', {name: '大', exact: true}).click()
+  await button(page, 'リレー').click()
+  await expect(item('ライブ')).toBeInViewport({ratio: 0.45})
+  await expect(item('ライブ')).not.toBeInViewport({ratio: 0.55})
+  await item('ライブ').dispatchEvent('click')
+  await expect(item('ステータス')).toBeInViewport({ratio: 0.9})
+  await openDrawer(page)
+  await expect(item('リアクション')).toBeInViewport({ratio: 0.98})
+})
+
 test('a sheet closes when its grip is pulled down, and not when it is nudged', async ({
   app,
   page,

@@ -1,7 +1,9 @@
-import {ScrollView, View} from 'react-native'
+import {useEffect, useRef, useState} from 'react'
+import {ScrollView, type ScrollViewInstance, View} from 'react-native'
 
 import {HAIRLINE, radius, space, themed, TOUCH} from '#/theme'
 
+import {LEAST_PADDING, middleOfTab, tabPadding} from './tabLayout'
 import {Text} from './Text'
 import {Touchable} from './Touchable'
 
@@ -20,10 +22,27 @@ export function Tabs<Id extends string>({
   onSelect,
 }: Props<Id>) {
   const styles = useStyles()
+  const [room, setRoom] = useState(0)
+  const [measured, setMeasured] = useState<Partial<Record<Id, number>>>({})
+  const labels = items.map(({id}) => measured[id] ?? 0)
+  const padding = tabPadding(labels, room)
+
+  const row = useRef<ScrollViewInstance>(null)
+  const place = items.findIndex(({id}) => id === selected)
+  const x = room && Math.max(0, middleOfTab(labels, place, padding) - room / 2)
+  useEffect(() => row.current?.scrollTo({x}), [x])
+
   return (
-    <View style={styles.bar}>
+    <View
+      style={styles.bar}
+      // A screen beneath the top one reports no width.
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setRoom(layout.width)
+      }>
       <ScrollView
+        ref={row}
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.grow}>
         <View role="tablist" style={[styles.row, styles.grow]}>
@@ -34,8 +53,16 @@ export function Tabs<Id extends string>({
               aria-selected={id === selected}
               disabled={disabled}
               onPress={() => onSelect(id)}
-              style={[styles.tab, disabled && styles.faded]}>
+              style={[
+                styles.tab,
+                {paddingHorizontal: padding},
+                disabled && styles.faded,
+              ]}>
               <View
+                onLayout={({nativeEvent: {layout}}) =>
+                  layout.width > 0 &&
+                  setMeasured(all => ({...all, [id]: layout.width}))
+                }
                 style={[
                   styles.underline,
                   id === selected && styles.underlined,
@@ -94,11 +121,11 @@ const useStyles = themed(colors => ({
   bar: {borderBottomWidth: HAIRLINE, borderColor: colors.divider},
   row: {flexDirection: 'row'},
   grow: {flexGrow: 1},
-  tab: {flexGrow: 1, alignItems: 'center', paddingHorizontal: space.md},
+  tab: {flexGrow: 1, alignItems: 'center'},
   faded: {opacity: 0.45},
   underline: {
     minHeight: TOUCH,
-    minWidth: 32,
+    minWidth: TOUCH - LEAST_PADDING * 2,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 3,
