@@ -8,21 +8,22 @@ import {go, openCode, openLink, openProfile} from '#/state/navigation'
 import type {FontSize} from '#/theme'
 
 import {InlineEmoji} from './InlineEmoji'
+import {Marked} from './Marked'
 import {PersonName} from './PersonName'
 import {type Props as TextProps, Text, TextLink} from './Text'
 
-function Words({segment, size}: {segment: Segment; size: FontSize}) {
+type SegmentProps = {segment: Segment; size: FontSize; copyable?: boolean}
+
+function Words({segment, size, copyable}: SegmentProps) {
   switch (segment.type) {
     case 'emoji':
       return <InlineEmoji {...segment} size={size} />
     case 'url':
       return shorten(segment.text)
     case 'person':
-      return (
-        <>
-          @<PersonName pubkey={segment.pubkey} size={size} />
-        </>
-      )
+      return <PersonName mention pubkey={segment.pubkey} size={size} />
+    case 'hashtag':
+      return <Marked text={segment.text} copyable={copyable} />
     case 'event':
       return t`［引用］`
     default:
@@ -38,14 +39,8 @@ function follow(segment: Segment): void {
 }
 
 /** One segment, inside a `Text` of this size. */
-export function RichSegment({
-  segment,
-  size,
-}: {
-  segment: Segment
-  size: FontSize
-}) {
-  const words = <Words segment={segment} size={size} />
+export function RichSegment({segment, size, copyable = true}: SegmentProps) {
+  const words = <Words segment={segment} size={size} copyable={copyable} />
   return segment.type === 'text' || segment.type === 'emoji' ? (
     words
   ) : (
@@ -79,7 +74,12 @@ export function RichText({
         ) : inert ? (
           <Words key={i} segment={segment} size={size} />
         ) : (
-          <RichSegment key={i} segment={segment} size={size} />
+          <RichSegment
+            key={i}
+            segment={segment}
+            size={size}
+            copyable={!!props.selectable}
+          />
         ),
       )}
     </Text>
