@@ -72,6 +72,13 @@ test("acceptance 12: an awarded badge is in the recipient's drawer, and leaves i
   await shown(other, 'notifications-open').click()
   await expect(shownText(other, '通知はありません')).toBeVisible()
   await expect(other.getByTestId('profile-badge')).toHaveCount(0)
+
+  await button(page, 'バッジを削除').click()
+  await button(page, '削除').click()
+  await expect(shownText(page, 'まだバッジがありません')).toBeVisible()
+  await expect
+    .poll(() => [...ofKind(site, 30009), ...ofKind(site, 8)])
+    .toEqual([])
 })
 
 test('a profile shows no badge that was forged, given to another, or never accepted', async ({
@@ -150,6 +157,7 @@ test('one account makes a set; another adds it, sees who uses it, and picks from
   await expect(shown(other, 'emoji-set')).toHaveCount(1)
   await shownText(other, 'どうぶつ').click()
   await expect(shown(other, 'emoji-row')).toHaveText([':neko:', ':inu:'])
+  await expect(button(other, '絵文字セットを削除')).toHaveCount(0)
   await button(other, '「どうぶつ」を追加').click()
   await tab(other, 'フォロー中の利用者').click()
   await expect(shown(other, 'set-user')).toHaveText([/ゆず/])
@@ -160,6 +168,14 @@ test('one account makes a set; another adds it, sees who uses it, and picks from
   await button(other, '絵文字セット').click()
   await button(other, '「どうぶつ」を外す').click()
   await expect(shownText(other, '使用中のセットはありません')).toBeVisible()
+
+  await shownText(page, 'どうぶつ').click()
+  await button(page, '絵文字セットを削除').click()
+  await button(page, '削除').click()
+  await expect(shownText(page, '使用中のセットはありません')).toBeVisible()
+  await tab(page, '作成済み').click()
+  await expect(shownText(page, 'まだセットがありません')).toBeVisible()
+  expect(ofKind(site, 30030).map(set => set.pubkey)).toEqual([mio.pubkey])
 })
 
 test('a large set is edited without losing unknown tags, and single emoji come and go', async ({

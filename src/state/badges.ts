@@ -1,7 +1,11 @@
+import {chunk, unique} from '#/lib/collections'
 import {awardTemplate, holdersOf, isAwardTo} from '#/nostr/badge'
 
-import {pendingTable, publish, resend} from './publish'
+import {pendingTable, publish, requestDeletion, resend} from './publish'
 import type {Session} from './session'
+
+const knownHolders = ({pool}: Session, definition: string) =>
+  holdersOf(definition, pool.store.responsesTo(definition))
 
 /** Awards a badge to each person who lacks it. True once relays have taken every award. */
 export async function awardBadge(
@@ -9,13 +13,10 @@ export async function awardBadge(
   definition: string,
   people: readonly string[],
 ): Promise<boolean> {
-  const {owner, pool} = session
   const holders = new Set(
-    holdersOf(definition, pool.store.responsesTo(definition)).map(
-      holder => holder.pubkey,
-    ),
+    knownHolders(session, definition).map(holder => holder.pubkey),
   )
-  const unsent = pendingTable.all(owner)
+  const unsent = pendingTable.all(session.owner)
   const deliveries: Promise<boolean>[] = []
   for (const person of people.filter(pubkey => !holders.has(pubkey))) {
     const pending = unsent.find(({event}) =>
@@ -28,4 +29,17 @@ export async function awardBadge(
     )
   }
   return (await Promise.all(deliveries)).every(Boolean)
+}
+
+/** Relays limit the tags of one event. */
+const AWARDS_PER_REQUEST = 80
+
+/** Takes a deleted badge's awards out of their holders' drawers and lists. */
+export async function revokeAll(
+  session: Session,
+  definition: string,
+): Promise<void> {
+  const awards = knownHolders(session, definition).flatMap(one => one.awards)
+  for (const some of chunk(unique(awards), AWARDS_PER_REQUEST))
+    await requestDeletion(session, some)
 }

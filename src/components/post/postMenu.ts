@@ -12,12 +12,13 @@ import type {Mute} from '#/nostr/mutes'
 import {reportTemplate, type ReportType} from '#/nostr/report'
 import {threadRootOf} from '#/nostr/thread'
 import {setMuted} from '#/state/lists'
-import {ask, attempt, confirm, showMenu, showToast} from '#/state/overlays'
-import {publish, requestDeletion} from '#/state/publish'
+import {ask, attempt, showMenu, showToast} from '#/state/overlays'
+import {publish} from '#/state/publish'
 import type {Purpose} from '#/state/relays'
 import type {Session} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
 
+import {deleteOwn} from './deleteOwn'
 import {familyName} from './familyName'
 
 /** The event's code, with relays that are known to have it. */
@@ -67,18 +68,6 @@ export function showPostMenu(
     if (await sent.delivered) showToast(t`報告を公開しました`)
   }
 
-  async function remove() {
-    const agreed = await confirm({
-      title: t`この${name}を削除しますか？`,
-      body: t`リレーに削除をリクエストします。応じないリレーや、すでに受け取った人の手元には残ることがあります。`,
-      label: t`削除`,
-      destructive: true,
-    })
-    if (!agreed) return
-    const sent = await requestDeletion(session, [event], purpose)
-    if (await sent.delivered) showToast(t`削除をリクエストしました`)
-  }
-
   const muteThread = {
     label: t`スレッドをミュート`,
     icon: MessageCircleOff,
@@ -100,7 +89,7 @@ export function showPostMenu(
             label: t`${name}を削除`,
             icon: Trash,
             destructive: true,
-            onPress: remove,
+            onPress: () => deleteOwn(session, event, {purpose}),
           }
         : {
             label: t`${name}を報告`,

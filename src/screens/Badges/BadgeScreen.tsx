@@ -6,6 +6,7 @@ import {BadgeImage} from '#/components/badges/BadgeImage'
 import {WearButton} from '#/components/badges/WearButton'
 import {Button} from '#/components/Button'
 import {CodeScreen} from '#/components/CodeScreen'
+import {DeleteButton} from '#/components/DeleteButton'
 import {PersonRow} from '#/components/PersonRow'
 import {Screen} from '#/components/Screen'
 import {Text} from '#/components/Text'
@@ -23,6 +24,7 @@ import {
 import {referenceCode} from '#/nostr/codes'
 import type {NostrEvent} from '#/nostr/event'
 import {findDeletions} from '#/nostr/lookups'
+import {revokeAll} from '#/state/badges'
 import {go} from '#/state/navigation'
 import {attempt, confirm, showToast} from '#/state/overlays'
 import {requestDeletion} from '#/state/publish'
@@ -113,8 +115,9 @@ function About({badge, ownAward}: {badge: Badge; ownAward?: NostrEvent}) {
   )
 }
 
-function BadgeDetail({badge}: {badge: Badge}) {
-  const {pubkey} = useSession()
+function BadgeDetail({badge, event}: {badge: Badge; event: NostrEvent}) {
+  const session = useSession()
+  const {pubkey} = session
   const isIssuer = pubkey === badge.issuer
   const timeline = useTimeline({
     filters: [awardsOfFilter(badge), revocationsFilter(badge.issuer)],
@@ -125,7 +128,15 @@ function BadgeDetail({badge}: {badge: Badge}) {
   const holders = holdersOf(badge.address, timeline.events)
   const own = holders.find(holder => holder.pubkey === pubkey)
   return (
-    <Screen title={t`バッジ`}>
+    <Screen
+      title={t`バッジ`}
+      actions={
+        <DeleteButton
+          event={event}
+          effect={t`これまでの授与も、すべて取り消します。`}
+          onDeleted={() => revokeAll(session, badge.address)}
+        />
+      }>
       <TimelineList
         timeline={timeline}
         header={<About badge={badge} ownAward={own?.awards[0]} />}
@@ -141,7 +152,7 @@ function BadgeDetail({badge}: {badge: Badge}) {
 export function BadgeScreen({route}: ScreenProps<'Badge'>) {
   return (
     <CodeScreen title={t`バッジ`} code={route.params.code} read={readBadge}>
-      {badge => <BadgeDetail badge={badge} />}
+      {(badge, event) => <BadgeDetail badge={badge} event={event} />}
     </CodeScreen>
   )
 }

@@ -63,10 +63,17 @@ function Heading({of}: {of: 'emoji' | 'sets'}) {
   )
 }
 
-type Item = {heading: 'emoji' | 'sets'} | CustomEmoji | {address: string}
+type Item =
+  {hint: string} | {heading: 'emoji' | 'sets'} | CustomEmoji | {address: string}
 
 function renderItem({item}: {item: Item}) {
   if ('heading' in item) return <Heading of={item.heading} />
+  if ('hint' in item)
+    return (
+      <Text color="secondary" leading="post" style={styles.hint}>
+        {item.hint}
+      </Text>
+    )
   if ('address' in item) return <SetRow address={item.address} />
   return <OwnEmojiRow emoji={item} />
 }
@@ -77,7 +84,9 @@ export function OwnList({onBrowse}: {onBrowse(): void}) {
   const {status, retry} = useEvent(emojiListAddress(useSession().owner))
   const items: Item[] = [
     {heading: 'emoji'},
-    ...emoji,
+    ...(emoji.length > 0
+      ? emoji
+      : [{hint: t`好きな画像を、1つずつ登録できます。`}]),
     {heading: 'sets'},
     ...sets.map(address => ({address})),
   ]
@@ -115,5 +124,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: TOUCH,
   },
+  hint: {paddingHorizontal: space.lg, paddingBottom: space.md},
   footer: {paddingBottom: FLOATING_BUTTON_ROOM},
 })

@@ -43,7 +43,12 @@ export function SetRow({address}: {address: string}) {
   const {event, status} = useEvent(address)
   const set = readEmojiSet(event)
   const name =
-    set?.name ?? (status === 'loading' ? t`読み込み中…` : t`見つからないセット`)
+    set?.name ??
+    (status === 'loading'
+      ? t`読み込み中…`
+      : status === 'deleted'
+        ? t`削除されたセット`
+        : t`見つからないセット`)
   const count = set?.emoji.length ?? 0
   return (
     <View testID="emoji-set" style={styles.row}>

@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native'
 
 import {Button} from '#/components/Button'
 import {CodeScreen} from '#/components/CodeScreen'
+import {DeleteButton} from '#/components/DeleteButton'
 import {PersonRow} from '#/components/PersonRow'
 import {Screen} from '#/components/Screen'
 import {ErrorState, Skeleton} from '#/components/States'
@@ -19,8 +20,10 @@ import {
   readEmojiSet,
   setUsersFilter,
 } from '#/nostr/emojiSet'
-import {referenceOf} from '#/nostr/event'
+import {type NostrEvent, referenceOf} from '#/nostr/event'
+import {setEmojiSetUsed} from '#/state/lists'
 import {go} from '#/state/navigation'
+import {useEmojiList} from '#/state/queries/emoji'
 import {useEvents} from '#/state/queries/eventSet'
 import {useFollows} from '#/state/queries/follows'
 import {useTimeline} from '#/state/queries/timeline'
@@ -58,12 +61,24 @@ function FollowedUsers({address}: {address: string}) {
   )
 }
 
-function SetDetail({set}: {set: EmojiSet}) {
-  const {pubkey} = useSession()
+function SetDetail({set, event}: {set: EmojiSet; event: NostrEvent}) {
+  const session = useSession()
+  const {pubkey} = session
   const [tab, setTab] = useState<'emoji' | 'users'>('emoji')
   const {address, name, author} = set
+  const used = useEmojiList().sets.includes(address)
   return (
-    <Screen title={name}>
+    <Screen
+      title={name}
+      actions={
+        <DeleteButton
+          event={event}
+          effect={t`このセットを追加した人も使えなくなります。`}
+          onDeleted={async () =>
+            used && setEmojiSetUsed(session, address, false)
+          }
+        />
+      }>
       <PersonRow pubkey={author}>
         {author === pubkey && (
           <Button
@@ -104,7 +119,7 @@ export function SetScreen({route}: ScreenProps<'EmojiSet'>) {
       title={t`絵文字セット`}
       code={route.params.code}
       read={readEmojiSet}>
-      {set => <SetDetail set={set} />}
+      {(set, event) => <SetDetail set={set} event={event} />}
     </CodeScreen>
   )
 }
