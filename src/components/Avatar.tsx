@@ -4,7 +4,7 @@ import {useState} from 'react'
 import {StyleSheet, View} from 'react-native'
 
 import {useProfile} from '#/state/queries/profile'
-import {useColors} from '#/theme'
+import {personColor, useColors} from '#/theme'
 
 import {Icon, type LucideIcon} from './Icon'
 
@@ -13,6 +13,8 @@ type Props = {
   size: number
   fallback?: LucideIcon
   radius?: number
+  /** Behind the icon. */
+  tint?: string
 }
 
 /** A small picture that shows an icon when it has no URL or cannot load. It is decoration. */
@@ -21,9 +23,11 @@ export function Thumbnail({
   size,
   fallback = User,
   radius = size / 2,
+  tint,
 }: Props) {
   const colors = useColors()
   const [broken, setBroken] = useState<string>()
+  const hasPicture = !!url && url !== broken
   return (
     <View
       aria-hidden
@@ -33,10 +37,10 @@ export function Thumbnail({
           width: size,
           height: size,
           borderRadius: radius,
-          backgroundColor: colors.pressed,
+          backgroundColor: (!hasPicture && tint) || colors.pressed,
         },
       ]}>
-      {url && url !== broken ? (
+      {hasPicture ? (
         <Image
           source={url}
           recyclingKey={url}
@@ -46,14 +50,25 @@ export function Thumbnail({
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon icon={fallback} size={size * 0.6} color="faint" />
+        <Icon
+          icon={fallback}
+          size={size * 0.6}
+          color={tint ? 'onAccent' : 'faint'}
+        />
       )}
     </View>
   )
 }
 
+/** Without a picture, each person has a colour of their own, so that accounts can be told apart. */
 export function Avatar({pubkey, size}: {pubkey: string; size: number}) {
-  return <Thumbnail url={useProfile(pubkey).picture} size={size} />
+  return (
+    <Thumbnail
+      url={useProfile(pubkey).picture}
+      size={size}
+      tint={personColor(pubkey)}
+    />
+  )
 }
 
 const styles = StyleSheet.create({

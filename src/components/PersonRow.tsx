@@ -8,6 +8,7 @@ import {HAIRLINE, space, themed} from '#/theme'
 
 import {Avatar} from './Avatar'
 import {PersonName} from './PersonName'
+import {ShortCode} from './ShortCode'
 import {Text} from './Text'
 import {Touchable} from './Touchable'
 
@@ -17,6 +18,8 @@ type Props = {
   onPress?(): unknown
   /** Controls at the row's end. */
   children?: ReactNode
+  /** Heads what follows, so no line is drawn below it. */
+  undivided?: boolean
   testID?: string
 }
 
@@ -24,24 +27,33 @@ export function PersonRow({
   pubkey,
   onPress = () => openProfile(pubkey),
   children,
+  undivided,
   testID,
 }: Props) {
   const styles = useStyles()
-  const {name} = useProfile(pubkey)
+  const {label, name} = useProfile(pubkey)
   return (
-    <View testID={testID} style={styles.row}>
+    <View testID={testID} style={[styles.row, !undivided && styles.divided]}>
       <Touchable
         feedback="fade"
         onPress={() => onPress()}
         style={styles.person}>
         <Avatar pubkey={pubkey} size={42} />
         <View style={styles.names}>
-          <Text bold size={16} numberOfLines={1}>
-            <PersonName pubkey={pubkey} size={16} />
-          </Text>
-          <Text color="secondary" numberOfLines={1}>
-            {name ? `@${name}` : shortPersonCode(pubkey)}
-          </Text>
+          {label === shortPersonCode(pubkey) ? (
+            <ShortCode bold size={16} pubkey={pubkey} />
+          ) : (
+            <>
+              <Text bold size={16} numberOfLines={1}>
+                <PersonName pubkey={pubkey} size={16} />
+              </Text>
+              {name ? (
+                <Text color="secondary" numberOfLines={1}>{`@${name}`}</Text>
+              ) : (
+                <ShortCode color="secondary" pubkey={pubkey} />
+              )}
+            </>
+          )}
         </View>
       </Touchable>
       {children}
@@ -55,9 +67,8 @@ const useStyles = themed(colors => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.lg,
-    borderBottomWidth: HAIRLINE,
-    borderColor: colors.divider,
   },
+  divided: {borderBottomWidth: HAIRLINE, borderColor: colors.divider},
   person: {
     flex: 1,
     flexDirection: 'row',

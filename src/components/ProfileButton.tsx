@@ -5,21 +5,21 @@ import {openProfile} from '#/state/navigation'
 import {useProfile} from '#/state/queries/profile'
 import {TOUCH} from '#/theme'
 
-import {Thumbnail} from './Avatar'
+import {Avatar} from './Avatar'
 import {Touchable} from './Touchable'
 
 type Props = {pubkey: string; size: number; style?: StyleProp<ViewStyle>}
 
 /** A person's avatar, which opens their profile. */
 export function ProfileButton({pubkey, size, style}: Props) {
-  const {label: name, picture} = useProfile(pubkey)
+  const {label: name} = useProfile(pubkey)
   return (
     <Touchable
       aria-label={t`${name}さんのプロフィールを開く`}
       feedback="fade"
       onPress={() => openProfile(pubkey)}
       style={[styles.button, style]}>
-      <Thumbnail url={picture} size={size} />
+      <Avatar pubkey={pubkey} size={size} />
     </Touchable>
   )
 }

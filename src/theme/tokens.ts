@@ -86,3 +86,7 @@ const dark: Colors = {
 export const COLORS = {light, dark}
 
 export const SHADOW = {boxShadow: '0 4px 16px rgba(0, 0, 0, 0.16)'} as const
+
+/** Stands for a person who has no picture. Any hue keeps a contrast of 3 with white. */
+export const personColor = (pubkey: string): string =>
+  `hsl(${parseInt(pubkey.slice(-4), 16) % 360}, 48%, 40%)`

@@ -84,7 +84,9 @@ export function ReactionSummary({event, purpose = 'feed', compact}: Props) {
     })
   if (compact) {
     return total === 0 ? null : (
-      <View testID="reaction-summary" style={styles.inset}>
+      <View
+        testID="reaction-summary"
+        style={[styles.inset, {paddingBottom: space.xs}]}>
         <ReactionChips tally={tally} onSelect={showEveryone} />
         {!!note && (
           <Text color="secondary" style={styles.summary}>

@@ -21,7 +21,7 @@ export function FocusedPost({event}: {event: NostrEvent}) {
   const relays = useSeenOn(event.id)
   return (
     <View testID="post-detail">
-      <PersonRow pubkey={event.pubkey} />
+      <PersonRow undivided pubkey={event.pubkey} />
       <View style={styles.body}>
         {isMessage(event) ? (
           <PostBody event={event} size={20} full />
@@ -58,6 +58,11 @@ export function FocusedPost({event}: {event: NostrEvent}) {
 }
 
 const useStyles = themed(() => ({
-  body: {gap: space.sm, paddingVertical: space.md, paddingHorizontal: space.lg},
+  body: {
+    gap: space.sm,
+    paddingTop: space.xxs,
+    paddingBottom: space.md,
+    paddingHorizontal: space.lg,
+  },
   controls: {paddingHorizontal: space.lg},
 }))
