@@ -123,6 +123,42 @@ test('arriving and sent messages leave the focus in the send box', async ({
   await expect(box).toBeFocused()
 })
 
+test('messages typed while the last is being signed are each sent once, in order', async ({
+  app,
+  page,
+  site,
+}) => {
+  const room = channel('部屋')
+  site.seed([room])
+  await app.open(roomPath(room), {as: hinata})
+  const box = shown(page, 'chat-text')
+  // All in one task, so that no signing can finish in between.
+  const rush = text =>
+    box.evaluate((input, keys) => {
+      input.focus()
+      for (const key of keys) {
+        if (key !== '\n') document.execCommand('insertText', false, key)
+        else
+          input.dispatchEvent(
+            new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}),
+          )
+      }
+    }, text)
+  await rush('一\n二\n二\n書きかけ')
+  await expect
+    .poll(() => published(site, 42).map(e => e.content))
+    .toEqual(['一', '二', '二'])
+  await expect(box).toHaveValue('書きかけ')
+
+  await page.context().setOffline(true)
+  await expect(shownText(page, 'オフラインです')).toBeVisible()
+  await rush('\n三\n四')
+  await expect(shownText(page, 'オフラインのため')).toBeVisible()
+  await expect(box).toBeFocused()
+  await page.keyboard.insertText('の続き')
+  await expect(box).toHaveValue('書きかけ\n三\n四の続き')
+})
+
 test('the send box waits for the IME, and loses nothing when sending fails', async ({
   app,
   context,
@@ -253,7 +289,7 @@ test('a status is set, read by another account, expires on screen and is cleared
   await field(page, 'リンク（任意）').fill('javascript:1')
   await button(page, '保存').click()
   await expect(shownText(page, 'で始まるURLを入力')).toBeVisible()
-  await field(page, 'リンク（任意）').fill('ｈｔｔｐｓ：／／example.com/walk ')
+  await field(page, 'リンク（任意）').fill('ｅｘａｍｐｌｅ．ｃｏｍ／walk ')
   await page.getByRole('radio', {name: '1時間'}).click()
   await button(page, '保存').click()
   const topOf = async text => (await shownText(page, text).boundingBox()).y

@@ -81,7 +81,7 @@ function Form() {
           control={control}
           name="name"
           label={t`ユーザー名`}
-          hint={t`名前の下に@を付けて表示されます。`}
+          hint={t`名前の下に@を付けて表示されます。空欄なら表示名を使います。`}
           {...LITERAL_INPUT}
         />
         <FormField

@@ -1,8 +1,8 @@
 import {t} from '@lingui/core/macro'
 
 import {characterCount} from '#/lib/text'
+import {typedLink} from '#/lib/typedLink'
 import {typedUrl} from '#/lib/typedUrl'
-import {parseUrl, webUrl} from '#/lib/url'
 import {readIdentifier} from '#/nostr/identifier'
 import {PROFILE_FIELDS, type ProfileField} from '#/nostr/profile'
 
@@ -13,10 +13,13 @@ export const LIMITS = {name: 80, about: 2000, address: 1000}
 
 type Reading = {value: string} | {error: string}
 
+/** Only full-width ASCII is changed: a name may be written in decorative letters on purpose. */
+const narrowed = (text: string) =>
+  text.replace(/[\uff01-\uff5e]/g, wide => wide.normalize('NFKC'))
+
 function readUrl(typed: string): Reading {
-  const text = typedUrl(typed)
-  const url = webUrl(/^[a-z]+:(?!\d)/i.test(text) ? text : `https://${text}`)
-  return url && /\.|^localhost$/.test(parseUrl(url)?.hostname ?? '')
+  const url = typedLink(typed)
+  return url
     ? {value: url}
     : {error: t`https://example.com のようなURLを入力してください。`}
 }
@@ -30,7 +33,7 @@ export function readField(field: ProfileField, typed: string): Reading {
     return {error: t`${most}文字以内で入力してください。`}
   if (!text || field === 'about' || field === 'displayName')
     return {value: text}
-  if (field === 'name') return {value: text.replace(/^[@＠]/, '')}
+  if (field === 'name') return {value: narrowed(text).replace(/^@/, '')}
   if (field !== 'nip05' && field !== 'lud16') return readUrl(text)
   const address = readIdentifier(typedUrl(text))
   return address && (field === 'nip05' || address.name !== '_')

@@ -3,8 +3,7 @@ import {endOfDay} from 'date-fns/endOfDay'
 import {z} from 'zod'
 
 import {characterCount} from '#/lib/text'
-import {typedUrl} from '#/lib/typedUrl'
-import {webUrl} from '#/lib/url'
+import {typedLink} from '#/lib/typedLink'
 import {formatDateTime} from '#/locale/dates'
 import {MAX_STATUS_LENGTH} from '#/nostr/status'
 
@@ -26,10 +25,10 @@ export const statusSchema = () =>
       ),
     link: z
       .string()
-      .overwrite(typedUrl)
+      .overwrite(typed => typedLink(typed) ?? typed.trim())
       .max(MOST_LINK_LENGTH, t`URLが長すぎます。`)
       .refine(
-        url => url === '' || webUrl(url) !== undefined,
+        url => url === '' || typedLink(url) !== undefined,
         t`https:// で始まるURLを入力してください。`,
       ),
     expiry: expirySchema,
