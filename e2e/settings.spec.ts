@@ -339,3 +339,14 @@ test('the theme and the preview switch are kept, and the terms and licences open
   await button(page, '@expo-google-fonts/noto-sans-jp').click()
   await expect(shownText(page, /SIL OPEN FONT LICENSE/i)).toBeVisible()
 })
+
+test('going back asks before a typed NG word is dropped', async ({
+  app,
+  page,
+}) => {
+  await app.open('/settings/mutes')
+  await textbox(page, 'NGワードを追加').fill('書きかけ')
+  await back(page)
+  await button(page, 'キャンセル').click()
+  await expect(textbox(page, 'NGワードを追加')).toHaveValue('書きかけ')
+})

@@ -13,11 +13,12 @@ import {EmptyState} from '#/components/States'
 import {Tabs} from '#/components/Tabs'
 import {Text} from '#/components/Text'
 import {UnsentList} from '#/components/UnsentList'
+import {useLeaveGuard} from '#/components/useLeaveGuard'
 import {UserError} from '#/lib/errors'
 import {characterCount, truncate} from '#/lib/text'
 import {titleOf} from '#/nostr/family'
 import {Kind} from '#/nostr/kinds'
-import {type Mute, normalizeWord} from '#/nostr/mutes'
+import {listedWords, type Mute, normalizeWord} from '#/nostr/mutes'
 import {contentWarningOf} from '#/nostr/note'
 import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import {setMuted, useMutes} from '#/state/lists'
@@ -89,8 +90,12 @@ function MuteRow(mute: Mute) {
 export function MutesScreen() {
   const styles = useStyles()
   const session = useSession()
-  const {users, words, threads, unreadable} = useMutes()
+  const mutes = useMutes()
+  const {users, threads, unreadable} = mutes
+  const words = listedWords(mutes)
   const [type, setType] = useState<Mute['type']>('word')
+  const [typed, setTyped] = useState('')
+  useLeaveGuard(typed.trim() !== '')
   const {values, ...empty} = {
     word: {
       values: words,
@@ -133,6 +138,7 @@ export function MutesScreen() {
           label={t`NGワードを追加`}
           hint={t`大文字と小文字、全角と半角は区別しません。`}
           autoCapitalize="none"
+          onChangeText={setTyped}
           onAdd={addWord}
         />
       </View>
