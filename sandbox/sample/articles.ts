@@ -1,6 +1,7 @@
 import {type ArticleFields, articleTemplate} from '#/nostr/article'
 import {eventCode} from '#/nostr/codes'
 import {referenceOf} from '#/nostr/event'
+import {noteTemplate} from '#/nostr/note'
 
 import type {Person} from '../person'
 import {coffeeBeans, fieldDiary, mountainKit, relayNotes} from './articleBodies'
@@ -53,6 +54,14 @@ export const articles: Scene = ({minutesAgo, picture}) => {
       ],
     })
 
+  const kit = article(sota, 'mountain-kit', 2 * DAY, {
+    title: '一泊二日の縦走、荷物を6キロにするまで',
+    summary: '減らしたもの、減らさなかったもの。',
+    image: picture('banner', 'ridge'),
+    topics: ['登山'],
+    body: mountainKit(picture),
+  })
+
   return [
     coffee,
     remark,
@@ -62,12 +71,12 @@ export const articles: Scene = ({minutesAgo, picture}) => {
       '表を見ながら選べるの、助かります。次はケニアにします。',
     ),
     comment(daichi, 2 * DAY, '冬の畑にはマンデリンを水筒で持っていきます。'),
-    article(sota, 'mountain-kit', 2 * DAY, {
-      title: '一泊二日の縦走、荷物を6キロにするまで',
-      summary: '減らしたもの、減らさなかったもの。',
-      image: picture('banner', 'ridge'),
-      topics: ['登山'],
-      body: mountainKit(picture),
+    kit,
+    sota.sign({
+      ...noteTemplate('荷物の中身を記事にしました。', {
+        quotes: [eventCode(kit)],
+      }),
+      created_at: minutesAgo(2 * DAY - 5),
     }),
     article(ren, 'relay-notes', 6 * DAY, {
       title: '小さなリレーを一年動かして分かったこと',
