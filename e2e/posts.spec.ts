@@ -206,12 +206,21 @@ test('unsent text survives a restart, encrypted, until it is discarded', async (
   await shown(page, 'compose-text').fill('書きかけの内緒話')
   await expect.poll(stored).toContain('/unsent/')
   expect(await stored()).not.toContain('内緒話')
+  // A tab that closes right after a key asks first, and not once that key is saved.
+  const asksOnClosing = (key = '') =>
+    page.evaluate(async text => {
+      if (text) document.execCommand('insertText', false, text)
+      await Promise.resolve()
+      return !dispatchEvent(new Event('beforeunload', {cancelable: true}))
+    }, key)
+  expect(await asksOnClosing('。')).toBe(true)
+  await expect.poll(() => asksOnClosing()).toBe(false)
   await page.reload()
-  await expect(shown(page, 'compose-text')).toHaveValue('書きかけの内緒話')
+  await expect(shown(page, 'compose-text')).toHaveValue('書きかけの内緒話。')
   await button(page, '戻る').click()
   await button(page, '残す').click()
   await shown(page, 'compose-open').click()
-  await expect(shown(page, 'compose-text')).toHaveValue('書きかけの内緒話')
+  await expect(shown(page, 'compose-text')).toHaveValue('書きかけの内緒話。')
   await button(page, '戻る').click()
   await button(page, '破棄').click()
   await shown(page, 'compose-open').click()
@@ -310,6 +319,7 @@ test('the menu copies, reports, mutes and deletes, and what is muted leaves quot
   await choose(/^(?!.*(引用|リポスト)).*うるさい投稿/, 'ユーザーをミュート')
   await expect(shownText(page, 'うるさい投稿')).toHaveCount(0)
   await expect(shown(page, 'repost-credit')).toHaveCount(0)
+  await expect(shown(page, 'absent-card')).toContainText('ミュート中のため')
 
   await choose('消したい投稿', '投稿を削除')
   await button(page, '削除').click()
@@ -400,4 +410,80 @@ test('a relay hint is dialled only when its button is tapped', async ({
   } finally {
     await elsewhere.stop()
   }
+})
+
+test('a reply has room beside a tall picture, is confirmed, and leaves the hint to follow someone', async ({
+  app,
+  page,
+  site,
+}) => {
+  const url = `${site.origin}/sample/photo/tall.png`
+  site.seed([
+    mio.sign({
+      content: `縦の写真 ${url}`,
+      tags: [['imeta', `url ${url}`, 'dim 600x1200']],
+    }),
+  ])
+  await app.open('/', {as: hinata})
+  await shown(page, 'post-reply').click()
+  await expect(shown(page, 'compose-parent')).toContainText('縦の写真')
+  // A keyboard takes about the lower half.
+  const {y} = await shown(page, 'compose-text').boundingBox()
+  expect(y).toBeLessThan(page.viewportSize().height / 2)
+  await shown(page, 'compose-text').fill('いい写真')
+  await shown(page, 'compose-send').click()
+  await expect(shown(page, 'toast')).toHaveText('返信しました')
+
+  await page.getByRole('tab', {name: 'フォロー中'}).click()
+  await expect(row(page, 'いい写真')).toBeVisible()
+  await expect(shownText(page, 'フォローしている人がいません')).toBeVisible()
+})
+
+test('no line ends in the mark of a hashtag or a mention', async ({
+  app,
+  page,
+  site,
+}) => {
+  // One of these lengths puts each mark last on its line.
+  const lines = Array.from({length: 8}, (_, n) => 'あ'.repeat(12 + n))
+  const text = end => lines.map(line => line + end).join('\n')
+  site.seed([
+    named(ren, 'れんげ'),
+    sign(mio, text('＃喫茶店'), 1),
+    sign(mio, text(`nostr:${ren.npub}`), 2),
+  ])
+  await page.setViewportSize({width: 330, height: 1200})
+  await app.open()
+  const links = page.getByRole('link', {name: /^(＃喫茶店|@れんげ)$/})
+  await expect(links).toHaveCount(16)
+  const firstLines = await links.evaluateAll(all =>
+    all.map(
+      link =>
+        link.getClientRects()[0].width /
+        parseFloat(getComputedStyle(link).fontSize),
+    ),
+  )
+  expect(Math.min(...firstLines)).toBeGreaterThan(1.5)
+})
+
+test('people without a picture have avatars of different colours', async ({
+  app,
+  page,
+  site,
+}) => {
+  site.seed([sign(mio, '一人目', 1), sign(ren, '二人目', 2)])
+  await app.open()
+  const colorOf = avatar =>
+    avatar
+      .locator('div[aria-hidden]')
+      .first()
+      .evaluate(disc => getComputedStyle(disc).backgroundColor)
+  const avatars = [
+    row(page, '一人目'),
+    row(page, '二人目'),
+    shown(page, 'account-menu'),
+  ]
+  await expect
+    .poll(async () => [...new Set(await Promise.all(avatars.map(colorOf)))])
+    .toHaveLength(3)
 })

@@ -16,7 +16,7 @@ export function BadgeSummary({badge}: {badge: Badge}) {
       feedback="fade"
       onPress={() => go('Badge', {code: referenceCode(badge.address)})}
       style={styles.row}>
-      <BadgeImage url={badge.image} size={48} />
+      <BadgeImage url={badge.thumbnail} size={48} />
       <View style={styles.words}>
         <Text bold size={16} numberOfLines={2}>
           {badge.name}

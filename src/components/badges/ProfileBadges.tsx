@@ -34,7 +34,7 @@ export function ProfileBadges({pubkey}: {pubkey: string}) {
       {definitions.map(event => {
         const badge = readBadge(event)
         if (!badge) return null
-        const {name, image} = badge
+        const {name, thumbnail} = badge
         return (
           <Touchable
             key={badge.address}
@@ -43,7 +43,7 @@ export function ProfileBadges({pubkey}: {pubkey: string}) {
             feedback="fade"
             onPress={() => openEvent(event)}
             style={styles.badge}>
-            <BadgeImage url={image} size={36} />
+            <BadgeImage url={thumbnail} size={36} />
           </Touchable>
         )
       })}

@@ -7,7 +7,7 @@ import {
 import ArrowLeft from 'lucide-react-native/icons/arrow-left'
 import Search from 'lucide-react-native/icons/search'
 import type {ReactNode} from 'react'
-import {View} from 'react-native'
+import {useWindowDimensions, View} from 'react-native'
 
 import {go} from '#/state/navigation'
 import {HAIRLINE, space, themed} from '#/theme'
@@ -25,11 +25,14 @@ export type HeaderProps = {
   actions?: ReactNode
 }
 
+const NARROW = 360
+
 export function Header({title, leading, actions}: HeaderProps) {
   const styles = useStyles()
   const navigation = useNavigation()
   const {key} = useRoute()
   const isFirst = useNavigationState(state => state.routes[0]?.key === key)
+  const crowded = useWindowDimensions().width < NARROW && !!actions
   return (
     <View style={styles.header}>
       {leading ??
@@ -45,9 +48,9 @@ export function Header({title, leading, actions}: HeaderProps) {
       <Text
         role="heading"
         bold
-        size={18}
+        size={crowded ? 16 : 18}
         numberOfLines={2}
-        style={styles.title}>
+        style={[styles.title, crowded && styles.crowded]}>
         {title}
       </Text>
       {actions}
@@ -73,4 +76,5 @@ const useStyles = themed(colors => ({
     borderColor: colors.divider,
   },
   title: {flex: 1, marginHorizontal: space.sm, marginVertical: space.xs},
+  crowded: {marginHorizontal: space.xxs},
 }))

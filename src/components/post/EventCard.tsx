@@ -10,7 +10,7 @@ import {contentWarningOf} from '#/nostr/note'
 import {openEvent} from '#/state/navigation'
 import {purposeOfKind} from '#/state/purpose'
 import {type EventQuery, useEvent} from '#/state/queries/events'
-import {useVisibility} from '#/state/visibility'
+import {useMuteRule, useVisibility} from '#/state/visibility'
 import {HAIRLINE, radius, space, themed} from '#/theme'
 
 import {Thumbnail} from '../Avatar'
@@ -21,19 +21,21 @@ import {Touchable, TouchableArea} from '../Touchable'
 import {Byline} from './Byline'
 import {familyName} from './familyName'
 import {HintButtons} from './HintButtons'
-import {PostContent} from './PostContent'
+import {type ContentProps, PostContent} from './PostContent'
 
 export type Shown = Omit<EventQuery, 'status'> & {
-  status: EventQuery['status'] | 'hidden'
+  status: EventQuery['status'] | 'muted' | 'expired'
 }
 
 /** Fetches what a pointer names. An event that fails the visibility rule is withheld. */
 export function useShown(pointer: EventPointer | undefined): Shown {
   const query = useEvent(pointer?.reference, purposeOfKind(pointer ?? {}))
   const isVisible = useVisibility()
-  return query.event && !isVisible(query.event)
-    ? {...query, event: undefined, status: 'hidden'}
-    : query
+  const {hidesEvent} = useMuteRule()
+  const {event} = query
+  if (!event || isVisible(event)) return query
+  const status = hidesEvent(event) ? 'muted' : 'expired'
+  return {...query, event: undefined, status}
 }
 
 /** Stands in for an event that is loading or cannot be shown. */
@@ -46,14 +48,13 @@ export function AbsentCard({
 }) {
   const styles = useStyles()
   const name = familyName(pointer)
-  const message =
-    status === 'loading'
-      ? t`読み込み中…`
-      : status === 'deleted'
-        ? t`この${name}は削除されています`
-        : status === 'hidden'
-          ? t`ミュート中か期限外のため、表示していません`
-          : t`${name}を取得できません`
+  const reasons: Partial<Record<Shown['status'], string>> = {
+    loading: t`読み込み中…`,
+    deleted: t`この${name}は削除されています`,
+    muted: t`ミュート中のため、表示していません`,
+    expired: t`この${name}は表示期間外です`,
+  }
+  const message = reasons[status] ?? t`${name}を取得できません`
   return (
     <View testID="absent-card" style={[styles.card, styles.absent]}>
       <Text color="secondary">{message}</Text>
@@ -108,17 +109,20 @@ function TitleCard({event}: {event: NostrEvent}) {
 export function FoundCard({
   event,
   lines = 8,
-}: {
-  event: NostrEvent
-  lines?: number
-}) {
+  smallPictures,
+}: Pick<ContentProps, 'event' | 'lines' | 'smallPictures'>) {
   const styles = useStyles()
   if (!isMessage(event)) return <TitleCard event={event} />
   const open = () => openEvent(event)
   return (
     <TouchableArea testID="quote-card" onPress={open} style={styles.card}>
       <Byline small event={event} onPress={open} />
-      <PostContent event={event} size={14} lines={lines} />
+      <PostContent
+        event={event}
+        size={14}
+        lines={lines}
+        smallPictures={smallPictures}
+      />
     </TouchableArea>
   )
 }

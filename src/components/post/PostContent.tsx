@@ -22,6 +22,8 @@ export type ContentProps = {
   full?: boolean
   /** About how many lines show before さらに表示. */
   lines?: number
+  /** For where the post must leave room for something else. */
+  smallPictures?: boolean
 }
 
 type Props = ContentProps & {
@@ -29,7 +31,14 @@ type Props = ContentProps & {
   renderQuote?(pointer: EventPointer): ReactNode
 }
 
-function Revealed({event, size = 16, full, lines = 20, renderQuote}: Props) {
+function Revealed({
+  event,
+  size = 16,
+  full,
+  lines = 20,
+  smallPictures,
+  renderQuote,
+}: Props) {
   // The id, not a flag: the list may hand this row to another post.
   const [unfolded, setUnfolded] = useState<string>()
   const {blocks, pictures, closingQuotes, link, folded} = layOut(event, {
@@ -55,7 +64,11 @@ function Revealed({event, size = 16, full, lines = 20, renderQuote}: Props) {
           style={styles.unfold}
         />
       )}
-      {pictures.length > 0 && <PictureGrid pictures={pictures} />}
+      {pictures.length > 0 && (
+        <View style={smallPictures && styles.small}>
+          <PictureGrid pictures={pictures} />
+        </View>
+      )}
       {!!renderQuote && !!link && pictures.length === 0 && (
         <LinkCard url={link} />
       )}
@@ -91,5 +104,6 @@ export function PostContent(props: Props) {
 
 const styles = StyleSheet.create({
   body: {gap: space.sm},
+  small: {width: 140},
   unfold: {alignSelf: 'flex-start', marginLeft: -14, marginVertical: -space.xs},
 })

@@ -39,6 +39,8 @@ type ControlProps = {
   testID: string
   label: string
   count: number
+  /** There may be more than were counted. */
+  capped?: boolean
   color?: keyof Colors
   /** No relay has confirmed the last tap yet. It can still be tapped again. */
   busy?: boolean
@@ -49,22 +51,34 @@ type ControlProps = {
 function Control({
   label,
   count,
+  capped,
   color,
   busy,
   children,
   ...props
 }: ControlProps) {
+  const shown = shortCount(count) + (capped ? '+' : '')
   return (
     <Touchable
       {...props}
-      aria-label={count > 0 ? t`${label} ${count}件` : label}
+      aria-label={
+        count === 0
+          ? label
+          : capped
+            ? t`${label} ${count}件以上`
+            : t`${label} ${count}件`
+      }
       aria-busy={busy}
       feedback="fade"
-      style={[styles.control, count > 999 && styles.wide, busy && styles.busy]}>
+      style={[
+        styles.control,
+        (count > 999 || (capped && count > 99)) && styles.wide,
+        busy && styles.busy,
+      ]}>
       {children}
       {count > 0 && (
         <Text size={12} color={color ?? 'faint'} numberOfLines={1}>
-          {shortCount(count)}
+          {shown}
         </Text>
       )}
     </Touchable>
@@ -78,14 +92,20 @@ export function PostControls({
   event,
   purpose: given,
   size = 18,
+  inRow = false,
 }: {
   event: NostrEvent
   purpose?: Purpose
   size?: number
+  /** Nothing else on the screen fetches the exact counts. */
+  inRow?: boolean
 }) {
   const session = useSession()
   const purpose = given ?? purposeOf(event)
-  const {tally, replies, reposts, own, wishes} = useCounts(event, purpose)
+  const {tally, replies, reposts, capped, own, wishes} = useCounts(
+    event,
+    purpose,
+  )
   const {mark, react} = markActions(session, event, purpose)
   const [liked, reposted] = [own.has(LIKE), own.has(REPOST)]
   const ownEmoji = [...own].filter(isEmoji)
@@ -116,6 +136,7 @@ export function PostControls({
         testID="post-reply"
         label={t`返信`}
         count={replies}
+        capped={inRow && capped.repostsAndReplies}
         onPress={reply}>
         <Icon icon={MessageCircle} size={size} color="faint" />
       </Control>
@@ -123,6 +144,7 @@ export function PostControls({
         testID="post-repost"
         label={reposted ? t`リポスト済み` : t`リポストまたは引用`}
         count={reposts}
+        capped={inRow && capped.repostsAndReplies}
         color={repostColor}
         busy={wishes.has(REPOST)}
         onPress={offerRepost}>
@@ -132,6 +154,7 @@ export function PostControls({
         testID="post-like"
         label={liked ? t`いいねを取り消す` : t`いいねする`}
         count={reactorsOf(tally, LIKE).length}
+        capped={inRow && capped.reactions}
         color={likeColor}
         busy={wishes.has(LIKE)}
         onPress={() => mark(LIKE, !liked)}>
@@ -146,6 +169,7 @@ export function PostControls({
         testID="post-react"
         label={ownEmoji[0] ? t`リアクション済み` : t`絵文字でリアクション`}
         count={tally.people.filter(p => p.reactions.some(isEmoji)).length}
+        capped={inRow && capped.reactions}
         color={ownEmoji[0] ? 'link' : undefined}
         busy={[...wishes.keys()].some(isEmoji)}
         onPress={() => react(ownEmoji)}>

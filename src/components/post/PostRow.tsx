@@ -90,7 +90,7 @@ function Post({
           ) : (
             <FoundCard event={event} />
           )}
-          <PostControls event={event} />
+          <PostControls inRow event={event} />
         </View>
       </View>
     </TouchableArea>
@@ -101,7 +101,7 @@ function Repost({event}: {event: NostrEvent}) {
   const styles = useStyles()
   const pointer = useRepostTarget(event)
   const shown = useShown(pointer)
-  if (!pointer || shown.status === 'hidden' || shown.status === 'deleted')
+  if (!pointer || ['muted', 'expired', 'deleted'].includes(shown.status))
     return null
   const credit = (
     <View testID="repost-credit" style={styles.credit}>

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro'
 import {Image} from 'expo-image'
 import {useState} from 'react'
-import {StyleSheet, useWindowDimensions, View} from 'react-native'
+import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native'
 import {
   GestureDetector,
   usePanGesture,
@@ -95,11 +95,13 @@ export function ZoomablePicture({picture, onTurn, onClose}: Props) {
             <Text center color="onAccent">{t`画像を読み込めませんでした`}</Text>
           ) : (
             <Image
-              source={picture.url}
+              source={{uri: picture.url, width: 4096, height: 4096}}
               accessible
               accessibilityLabel={picture.alt || t`画像`}
               contentFit="contain"
-              allowDownscaling={false}
+              // Android cannot draw a bitmap over 100 MB, so it decodes to the size above at most.
+              // iOS would shrink to the view and blur the zoom.
+              allowDownscaling={Platform.OS === 'android'}
               onError={() => setBroken(true)}
               style={styles.fill}
             />

@@ -118,7 +118,7 @@ function EmojiPicker({
         maintainVisibleContentPosition={{disabled: true}}
         ListEmptyComponent={
           <Text color="secondary" leading="post" style={styles.title}>
-            {t`見つかりません。キーボードから絵文字を直接入力することもできます。`}
+            {t`見つかりません。「ねこ」を🐱にするように、キーボードで絵文字に変換すると、どの絵文字でも選べます。`}
           </Text>
         }
         renderItem={({item}) =>

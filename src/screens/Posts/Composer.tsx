@@ -29,6 +29,7 @@ import {useAction} from '#/components/useAction'
 import {characterCount} from '#/lib/text'
 import {type EventPointer, readEventCode} from '#/nostr/codes'
 import {MAX_NOTE_LENGTH, noteTemplate} from '#/nostr/note'
+import {showToast} from '#/state/overlays'
 import {publish} from '#/state/publish'
 import {purposeOf} from '#/state/purpose'
 import {useCustomEmoji} from '#/state/queries/emoji'
@@ -105,13 +106,19 @@ export function Composer({title, name, initial, replyTo}: Props) {
       images: attachments.collect(),
       emoji: [...emoji, ...ownEmoji],
     })
-    await publish(session, template, {purpose: event && purposeOf(event)})
+    const {delivered} = await publish(session, template, {
+      purpose: event && purposeOf(event),
+    })
     await finish()
+    // The list may be scrolled far from where the new post is.
+    if ((await delivered) && !session.ended.aborted)
+      showToast(replyTo ? t`返信しました` : t`投稿しました`)
   })
 
   const left = MAX_NOTE_LENGTH - characterCount(text.trim())
-  const over = -left
-  const error = left < 0 ? t`10,000文字を${over}文字超えています。` : send.error
+  const count = Math.abs(left).toLocaleString('ja')
+  const error =
+    left < 0 ? t`10,000文字を${count}文字超えています。` : send.error
   const blocked =
     isEmpty(draft) ||
     left < 0 ||
@@ -135,7 +142,7 @@ export function Composer({title, name, initial, replyTo}: Props) {
         {replyTo && (
           <View testID="compose-parent">
             {parent.event ? (
-              <FoundCard event={parent.event} lines={6} />
+              <FoundCard event={parent.event} lines={6} smallPictures />
             ) : (
               <AbsentCard pointer={replyTo} shown={parent} />
             )}
@@ -204,7 +211,7 @@ export function Composer({title, name, initial, replyTo}: Props) {
             testID="compose-count"
             color={left < 0 ? 'negative' : 'secondary'}
             style={styles.count}>
-            {left < 0 ? t`${over}文字超過` : t`残り${left}文字`}
+            {left < 0 ? t`${count}文字超過` : t`残り${count}文字`}
           </Text>
         </View>
       </KeyboardStickyView>

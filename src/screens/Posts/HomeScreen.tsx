@@ -4,6 +4,7 @@ import SquarePen from 'lucide-react-native/icons/square-pen'
 import Users from 'lucide-react-native/icons/users'
 import {useState} from 'react'
 
+import {Callout} from '#/components/Callout'
 import {FloatingButton} from '#/components/FloatingButton'
 import {PendingPosts} from '#/components/post/PendingPosts'
 import {PostRow} from '#/components/post/PostRow'
@@ -22,6 +23,7 @@ import {useFirstScreenLookups} from '#/state/queries/responses'
 import {type TimelineResult, useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
 import {requireAccount} from '#/state/signIn'
+import {space} from '#/theme'
 
 const renderPost = (event: NostrEvent) => <PostRow event={event} />
 
@@ -62,20 +64,27 @@ function FollowingFeed({pubkey}: {pubkey: string}) {
   const timeline = useFeed(authorsFeedFilter([pubkey, ...follows]), 'following')
   if (status === 'loading' && timeline.events.length === 0)
     return <Skeleton testID="feed-skeleton" />
+  const alone =
+    follows.length === 0 && (status === 'found' || status === 'missing')
+  const message = alone
+    ? t`フォローしている人がいません`
+    : t`まだ投稿がありません`
+  const hint = t`グローバルや検索で、気になる人を見つけましょう。`
   return (
     <EventList
       timeline={timeline}
       renderItem={renderPost}
-      header={<Notices />}
+      header={
+        <>
+          <Notices />
+          {/* The user's own posts keep the list from being empty. */}
+          {alone && timeline.events.length > 0 && (
+            <Callout text={`${message}\n${hint}`} style={{margin: space.md}} />
+          )}
+        </>
+      }
       skeletonTestID="feed-skeleton"
-      empty={{
-        icon: Users,
-        message:
-          follows.length === 0
-            ? t`フォローしている人がいません`
-            : t`まだ投稿がありません`,
-        hint: t`グローバルや検索で、気になる人を見つけましょう。`,
-      }}
+      empty={{icon: Users, message, hint}}
     />
   )
 }

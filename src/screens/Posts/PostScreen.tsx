@@ -20,7 +20,7 @@ function Opened({pointer, reposted}: {pointer: EventPointer; reposted?: true}) {
   const original = event && isRepost(event) && readRepost(event)?.pointer
   if (original && !reposted) return <Opened pointer={original} reposted />
   if (event) return <Thread key={referenceOf(event)} event={event} />
-  if (status === 'hidden') {
+  if (status === 'muted' || status === 'expired') {
     return (
       <EmptyState
         icon={VolumeX}

@@ -1,11 +1,12 @@
 import {t} from '@lingui/core/macro'
 import {useNavigation, usePreventRemove} from '@react-navigation/native'
 import debounce from 'lodash.debounce'
-import {useEffect, useMemo, useRef} from 'react'
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react'
 import {AppState} from 'react-native'
 import {z} from 'zod'
 
 import {savedAttachmentsSchema} from '#/components/media/useAttachments'
+import {guardClosing} from '#/platform/closing'
 import {ask, attempt} from '#/state/overlays'
 import {useSession} from '#/state/session'
 import {saveUnsent} from '#/state/unsent'
@@ -36,19 +37,21 @@ export function useUnsent(name: string, draft: Draft): () => Promise<void> {
   const session = useSession()
   const navigation = useNavigation()
   const finished = useRef(false)
+  const json = isEmpty(draft) ? '' : JSON.stringify(draft)
+  const [stored, setStored] = useState(json)
   const save = useMemo(
     () =>
       debounce(
-        (json: string) =>
-          attempt(() =>
-            saveUnsent(session, name, json ? JSON.parse(json) : undefined),
-          ),
+        (text: string) =>
+          attempt(async () => {
+            await saveUnsent(session, name, text ? JSON.parse(text) : undefined)
+            setStored(text)
+          }),
         SAVE_DELAY_MS,
         {maxWait: SAVE_DELAY_MS * 5},
       ),
     [session, name],
   )
-  const json = isEmpty(draft) ? '' : JSON.stringify(draft)
   useEffect(() => {
     if (!finished.current) void save(json)
   }, [save, json])
@@ -61,6 +64,11 @@ export function useUnsent(name: string, draft: Draft): () => Promise<void> {
       void save.flush()
     }
   }, [save, navigation])
+  const wouldLose = useEffectEvent(() => {
+    void save.flush()
+    return !finished.current && json !== stored
+  })
+  useEffect(() => guardClosing(() => wouldLose()), [])
 
   function forget() {
     finished.current = true

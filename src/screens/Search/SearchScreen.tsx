@@ -34,7 +34,7 @@ function NoResults({status, message = '', retry}: Search) {
         <EmptyState
           icon={SearchIcon}
           message={t`投稿やユーザーを検索`}
-          hint={t`「#タグ」や、npub・nevent・naddrで始まるIDも開けます。`}
+          hint={t`「#タグ」や、npub などのIDも開けます。`}
         />
       )
     case 'loading':
