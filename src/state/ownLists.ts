@@ -5,19 +5,14 @@ import {isDefined} from '#/lib/collections'
 import {byteLength} from '#/lib/text'
 import {isNewer, newestFirst, type NostrEvent} from '#/nostr/event'
 import {Kind} from '#/nostr/kinds'
-import {
-  isOwnList,
-  listAddresses,
-  listKindOf,
-  ownListFilters,
-} from '#/nostr/ownLists'
+import {isOwnList, listAddresses, listKindOf} from '#/nostr/ownLists'
 import type {EventStore} from '#/relay/eventStore'
 import {type RelayPool, waitAtMost} from '#/relay/pool'
 
 import {withArrival} from './lists/journal'
 import {changeJournal} from './lists/journalStore'
+import {mirrorLists} from './lists/mirror'
 import {openMutes, secretMutesOf} from './lists/secretMutes'
-import {chosenRelays} from './relays'
 import {defineRecord, defineTable} from './storage/records'
 import {eventSchema} from './storage/schemas'
 
@@ -100,22 +95,16 @@ export function keepOwnLists(pool: RelayPool, pubkey: string): void {
       void openMutes(store, signer, event)
   })
 
-  const filters = ownListFilters(pubkey)
-  const unanswered = new Set<string>()
   const endWait = () => {
     const {ready, source} = secretMutes.getState()
     if (!ready && !source) secretMutes.setState({ready: true})
   }
-  const fetchFrom = async (relay: string) => {
-    if ((await pool.ask(relay, filters)) === 'partial')
-      return void unanswered.add(relay)
+  const onAnswer = () => {
     endWait()
-    fetchedOnce.update(pubkey, () => true).catch(() => {})
+    if (!fetchedOnce.get(pubkey))
+      fetchedOnce.update(pubkey, () => true).catch(() => {})
   }
   // Just after an import, posts wait for the first answer, which may bring mutes.
-  const fetching = chosenRelays(pubkey, 'feed').map(fetchFrom)
-  void waitAtMost(pool.timing.page, fetching).then(endWait)
-  pool.stateChanged.listen(({relay, state}) => {
-    if (state === 'open' && unanswered.delete(relay)) void fetchFrom(relay)
-  })
+  const allFailed = mirrorLists(pool, pubkey, onAnswer)
+  void waitAtMost(pool.timing.page, [allFailed]).then(endWait)
 }

@@ -3,7 +3,6 @@ import {z} from 'zod'
 import {unique} from '#/lib/collections'
 import {Kind} from '#/nostr/kinds'
 import type {ListEdit} from '#/nostr/listEdit'
-import {ownListFilters} from '#/nostr/ownLists'
 import {
   readLegacyRelays,
   readRelayList,
@@ -23,6 +22,7 @@ import {
 import {type Session, useSession} from '../session'
 import {defineRecord} from '../storage/records'
 import {editList} from '.'
+import {updateMirrors} from './mirror'
 import {useOwnList} from './view'
 
 /** The purposes that other apps know, and how each is announced to them. */
@@ -38,16 +38,13 @@ function usesOf(configs: readonly RelayConfig[], purpose: Purpose) {
   return new Map(uses.map(use => [use.url, use]))
 }
 
-/** A relay that is new to the feed may hold a newer profile or lists. */
 async function saveRelays(
-  {owner, pubkey, pool}: Session,
+  {owner, pool}: Session,
   change: (relays: RelayConfig[]) => RelayConfig[],
 ): Promise<void> {
-  const before = chosenRelays(owner, 'feed')
   await relayRecord.update(owner, change)
   pool.keepOnly(chosenRelays(owner))
-  const added = chosenRelays(owner, 'feed').filter(url => !before.includes(url))
-  if (pubkey) void pool.query(added, ownListFilters(pubkey))
+  updateMirrors(pool)
 }
 
 /** Puts the relays that are on into use, and announces only what the user changed. */

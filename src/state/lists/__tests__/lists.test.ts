@@ -143,6 +143,69 @@ describe('the base of an edit', () => {
   })
 })
 
+describe("another device's changes", () => {
+  const asked = relay =>
+    relay.received.filter(
+      ([type, , ...filters]) =>
+        type === 'REQ' && filters.some(({kinds}) => kinds?.includes(0)),
+    )
+  const pest = person('pest').sign({content: 'やあ'})
+
+  test('arrive on the request made at start, even from a slow clock', async () => {
+    const relay = await startRelay({}, [list(3, people(1), {age: 9000})])
+    const session = await start(relay)
+    await eventually(() =>
+      expect(muteRuleOf(session).hidesEvent(pest)).toBe(false),
+    )
+    const lists = [
+      list(3, people(2)),
+      list(10030, [['emoji', 'niko', 'https://a.example/niko.png']]),
+      list(0, [], {content: '{"name":"別の端末"}'}),
+    ]
+    relay.seed([
+      ...lists,
+      list(10000, [], {content: seal([['p', pest.pubkey]])}),
+    ])
+    await eventually(() => {
+      expect(muteRuleOf(session).hidesEvent(pest)).toBe(true)
+      for (const {kind, tags, content} of lists)
+        expect(ownList(session, kind)).toEqual({tags, content})
+    })
+    expect([asked(relay).length, relay.published]).toEqual([1, []])
+  })
+
+  test('arrive after a lost connection, and undo an edit sent from here', async () => {
+    const relay = await startRelay({}, [list(10000, [])])
+    const session = await start(relay)
+    await sent(setMuted(session, word('spam'), true))
+    relay.disconnect()
+    relay.seed([list(10000, [['word', '宣伝']], {age: -60})])
+    await eventually(() => expect(mutesOf(session).words).toEqual(['宣伝']))
+    expect(relay.published).toHaveLength(1)
+  })
+
+  test('are followed on a relay that joins the feed, and no longer on one that leaves it', async () => {
+    const [left, joined] = [
+      await startRelay({}, [list(10002, [])]),
+      await startRelay(),
+    ]
+    const session = await start(left)
+    await eventually(() => expect(asked(left)).toHaveLength(1))
+    await applyRelays(
+      session,
+      relayRecord
+        .get(me.pubkey)
+        .map(r => (r.purpose === 'feed' ? {...r, url: joined.url} : r)),
+    )
+    await eventually(() => {
+      expect(left.received).toContainEqual(['CLOSE', asked(left)[0][1]])
+      expect(held(joined, 10002)).toBeDefined()
+    })
+    joined.seed([list(3, people(2))])
+    await eventually(() => expect(ownList(session, 3).tags).toEqual(people(2)))
+  })
+})
+
 describe('what we do not understand is kept', () => {
   test('in follows: order, hints, petnames, other tags and the content', async () => {
     const tags = [
