@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import {View} from 'react-native'
 
 import {IconButton} from '#/components/Button'
+import {openingOf} from '#/components/markdown/opening'
 import {Text} from '#/components/Text'
 import {TimelineList} from '#/components/TimelineList'
 import {Touchable} from '#/components/Touchable'
@@ -29,7 +30,11 @@ function DraftRow({entry}: {entry: DraftEntry}) {
   const title = fields ? truncate(fields.title, 100) || t`無題` : absence
   const excerpt = error
     ? describeError(error)
-    : truncate(fields?.body.trim() ?? '', 120).replace(/\s+/g, ' ')
+    : fields &&
+      truncate(fields.summary || openingOf(fields.body), 120).replace(
+        /\s+/g,
+        ' ',
+      )
 
   async function remove() {
     const sure = await confirm({

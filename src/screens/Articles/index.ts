@@ -3,7 +3,7 @@ import type {Screens} from '#/lib/routes'
 import {ArticlesScreen} from './ArticlesScreen'
 import {EditorScreen} from './EditorScreen'
 
-export const articleScreens: Screens = {
+export const articleScreens = {
   Articles: {component: ArticlesScreen},
   ArticleEditor: {component: EditorScreen, fullScreen: true},
-}
+} satisfies Screens
