@@ -180,6 +180,22 @@ test('200 rows show inline; more open full screen with the header and first colu
   expect((await tablesOf(page))[0].faults).toEqual([])
 })
 
+test('100 columns are drawn as the scroll nears them, and no row changes height', async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.open(seedArticle(site, table(3, 100)).path)
+  await articleShown(page)
+  await expect(page.getByRole('columnheader')).toHaveCount(100)
+  expect(await page.getByRole('cell').count()).toBeLessThan(100)
+  const {height} = await page.getByRole('table').boundingBox()
+  await shown(page, 'sideways').evaluate(element => (element.scrollLeft = 1e5))
+  await expect(cell(page, '値2-99')).toBeInViewport({ratio: 0.95})
+  await expect(page.getByRole('cell')).toHaveCount(300)
+  expect(await page.getByRole('table').boundingBox()).toMatchObject({height})
+})
+
 test('a table is copied as Markdown and for a spreadsheet', async ({
   app,
   page,
@@ -227,6 +243,9 @@ test('a heading link jumps, and the position survives a table, leaving and a res
   await button(page, '全画面で表示').click()
   const viewer = shown(page, 'table-viewer')
   await expect(viewer.getByRole('row').last()).toBeInViewport({ratio: 0.2})
+  const frame = await viewer.boundingBox()
+  // Clear of the drawer's swipe, which starts in the last 14 points.
+  expect(frame.x + frame.width).toBeLessThan(390 - 14)
   // A short table's frame ends with its last row.
   await expect
     .poll(async () => (await viewer.getByRole('table').boundingBox()).height)

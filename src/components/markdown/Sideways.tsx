@@ -1,6 +1,8 @@
 import {type ReactNode, useState} from 'react'
 import {
   Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   Platform,
   type StyleProp,
   StyleSheet,
@@ -17,7 +19,7 @@ const KEEPS_GESTURE: object = IN_BROWSER ? {overscrollBehaviorX: 'none'} : {}
 /** The shadow is a few plain strips: a drawn one as tall as a long table is a huge bitmap on Android. */
 const STRIPS = [0.4, 0.28, 0.19, 0.12, 0.07, 0.03]
 
-/** How far a `Sideways` has scrolled. On a phone it never passes through JavaScript. */
+/** How far a `Sideways` has scrolled. On a phone it moves views without waiting for JavaScript. */
 export const useSidewaysOffset = (): Animated.Value =>
   useState(() => new Animated.Value(0))[0]
 
@@ -55,6 +57,7 @@ type Props = {
   hidden: number
   /** The width of what stays put at the left. */
   pinned?: number
+  onOffset?(offset: number): void
   onContentWidth?(width: number): void
   style?: StyleProp<ViewStyle>
   children: ReactNode
@@ -66,6 +69,7 @@ export function Sideways({
   offset,
   hidden,
   pinned = 0,
+  onOffset,
   onContentWidth,
   style,
   children,
@@ -88,6 +92,10 @@ export function Sideways({
           [{nativeEvent: {contentOffset: {x: offset}}}],
           {
             useNativeDriver: !IN_BROWSER,
+            listener: ({
+              nativeEvent,
+            }: NativeSyntheticEvent<NativeScrollEvent>) =>
+              onOffset?.(nativeEvent.contentOffset.x),
           },
         )}
         onContentSizeChange={onContentWidth}

@@ -61,6 +61,13 @@ function trimmed(runs: Run[]): Run[] {
   return first < 0 ? [] : runs.slice(first, runs.findLastIndex(hasContent) + 1)
 }
 
+/** True for text that `readParts` would give back as a single run with no look. */
+export const isPlainText = (source: string): boolean =>
+  source.trim() !== '' &&
+  !MARKUP.test(source) &&
+  !SEGMENT_START.test(source) &&
+  !source.includes('www.')
+
 /** Reads inline Markdown. In a table cell a cited post is a link, elsewhere a card. */
 export function readParts(
   source: string,

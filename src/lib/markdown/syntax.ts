@@ -69,6 +69,15 @@ function deepLine(state: StateBlock, line: number): boolean {
   return true
 }
 
+/** A Japanese footnote has no spaces, so it would pass for a link's definition and vanish. */
+function footnote(state: StateBlock, line: number): boolean {
+  const text = lineAt(state, line)
+  if (!/^\[\^[^\]]+\]:/.test(text)) return false
+  pushParagraph(state, text)
+  state.line = line + 1
+  return true
+}
+
 const BREAK = /<br\s{0,8}\/?>\n?/iy
 
 /** All that is read of HTML: a comment is hidden and `<br>` breaks the line. */
@@ -105,6 +114,7 @@ markdown.block.ruler.before('lheading', 'comment', blockComment, {
 markdown.block.ruler.before('lheading', 'lazy_table', tableRule, {
   alt: ['paragraph', 'reference'],
 })
+markdown.block.ruler.before('reference', 'footnote', footnote)
 markdown.block.ruler.before('blockquote', 'deep_line', deepLine)
 markdown.block.ruler.before('blockquote', 'bound_quotes', boundQuotes, {
   alt: ['blockquote'],

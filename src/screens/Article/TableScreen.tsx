@@ -41,7 +41,7 @@ export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
   }, [body, tags, number])
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.sm)
 
-  // The table reaches the edges, where a swipe would go back.
+  // A swipe that starts on the table's left edge would go back.
   useEffect(() => navigation.setOptions({gestureEnabled: false}), [navigation])
 
   if (!table) {
@@ -69,7 +69,14 @@ export function TableScreen({route, navigation}: ScreenProps<'ArticleTable'>) {
           onPress={() => offerCopy(table, reading.scope)}
         />
       }>
-      <View style={{flex: 1, padding: space.sm, paddingBottom}}>
+      {/* The gutter keeps the table out of the strip where a swipe opens the drawer. */}
+      <View
+        style={{
+          flex: 1,
+          padding: space.lg,
+          paddingTop: space.sm,
+          paddingBottom,
+        }}>
         <ReadingContext value={reading}>
           <TableViewer table={table} />
         </ReadingContext>

@@ -1,9 +1,12 @@
+import * as fc from 'fast-check'
+import MarkdownIt from 'markdown-it'
 import {nprofileEncode} from 'nostr-tools/nip19'
 
 import {eventCode} from '#/nostr/codes'
 import {cast} from '#sandbox/sample/cast'
 
-import {findHeading, plainText, readParts} from '../runs'
+import {openingOf} from '../opening'
+import {findHeading, isPlainText, plainText, readParts} from '../runs'
 import {readRows} from '../table/cells'
 
 const scope = {env: {}, tags: [['emoji', 'niko', 'https://example.com/n.png']]}
@@ -28,6 +31,50 @@ test.each([
   ['&lt;a&gt; \\*b\\*', '<a> *b*'],
 ])('%s reads as %j', (source, text) => {
   expect(plainText(partsOf(source))).toBe(text)
+})
+
+// In GFM a blank line ends a paragraph and any comment begun within it, so other clients show that text too.
+test.each([
+  ['前<!-- 秘\n秘 -->後', '前後'],
+  ['前<!-- 一\n\n二 -->後', '前<!-- 一 二 -->後'],
+  ['前\n<!-- 秘\n\n秘 -->後', '前 後'],
+  ['- 前\n  <!-- 秘\n\n  秘 -->\n- 後', '前 後'],
+  ['> <!-- 秘\n>\n> 秘 -->\n> 後', '後'],
+  ['|前<!-- 秘 -->|\n|-|\n<!--\n\n|秘|\n-->\n後', '前 後'],
+])('the comment in %j hides what GFM hides', (body, text) => {
+  expect(openingOf(body)).toBe(text)
+  const html = new MarkdownIt({html: true}).render(body)
+  const kanji = shown => shown.match(/[一-龠]/g)
+  expect(kanji(html.replace(/<!--[^]*?-->/g, ''))).toEqual(kanji(text))
+})
+
+test('a footnote stays as it was typed, and a link definition still works', () => {
+  expect(openingOf('[本文][a][^1]\n\n[^1]: 脚注です\n[a]: https://a.jp')).toBe(
+    '本文[^1] [^1]: 脚注です',
+  )
+})
+
+test('the opening of a draft has no Markdown marks', () => {
+  expect(openingOf('## 今週\n\n|日|歩数|\n|-|-:|\n|月|**8000**|')).toBe(
+    '今週 日 歩数 月 8000',
+  )
+})
+
+test('the short cut for plain cells changes nothing', async () => {
+  const unit = fc.constantFrom(
+    ...'aあ 　#＃:*_~`[<&\\/.@!',
+    'www.a.jp',
+    'https://a.jp',
+    'npub1',
+    'niko',
+  )
+  await fc.assert(
+    fc.property(fc.string({unit, maxLength: 5}), text => {
+      if (isPlainText(text))
+        expect(runsOf(text)).toEqual([{type: 'text', text}])
+    }),
+    {numRuns: 1000},
+  )
 })
 
 test('emphasis of any depth is read', () => {

@@ -44,7 +44,7 @@ export function InlineTable({table, onExpand, ...props}: Props) {
   const offset = useSidewaysOffset()
   const count = isCut ? PREVIEW_ROWS : rowCount
   const grid = useGrid(table, {room, offset, count})
-  const drawn = useDrawnRows(grid.rows.length, grid.widths.length)
+  const drawn = useDrawnRows(grid.rows.length, grid.drawn)
   const [height, setHeight] = useState(0)
   const isTall = height > useWindowDimensions().height - CHROME_HEIGHT
 
@@ -55,22 +55,24 @@ export function InlineTable({table, onExpand, ...props}: Props) {
         <Text size={12} color="secondary" style={styles.caption}>
           {describeSize(table)}
         </Text>
-        {(grid.overflows || isTall || isCut) && (
-          <Button
-            look="ghost"
-            size="small"
-            icon={Maximize}
-            label={t`全画面で表示`}
-            onPress={onExpand}
+        <View style={styles.tools}>
+          {(grid.overflows || isTall || isCut) && (
+            <Button
+              look="ghost"
+              size="small"
+              icon={Maximize}
+              label={t`全画面で表示`}
+              onPress={onExpand}
+            />
+          )}
+          <IconButton
+            icon={Copy}
+            size={18}
+            label={t`表をコピー`}
+            onPress={() => offerCopy(table, scope)}
+            style={styles.copy}
           />
-        )}
-        <IconButton
-          icon={Copy}
-          size={18}
-          label={t`表をコピー`}
-          onPress={() => offerCopy(table, scope)}
-          style={styles.copy}
-        />
+        </View>
       </View>
       <View
         onLayout={({nativeEvent: {layout}}) =>
@@ -113,6 +115,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     flexWrap: 'wrap',
+    flexShrink: 1,
   },
   caption: {flexGrow: 1},
   copy: {marginRight: -space.sm},

@@ -16,6 +16,9 @@ import type {Grid} from './TableRow'
 /** The room that the frame's border takes from the table. */
 export const FRAME_WIDTH = 2
 
+/** In a narrow cell a browser would begin a line with ー or a small kana. ViewStyle lacks this property. */
+const STRICT_BREAKS: object = Platform.OS === 'web' ? {lineBreak: 'strict'} : {}
+
 type Props = {
   grid: Grid
   room: number
@@ -40,13 +43,17 @@ export function TableFrame({
     <Sideways
       label={t`表（横にスクロールできます）`}
       offset={offset}
+      onOffset={grid.onOffset}
       hidden={grid.overflows ? grid.width - room : 0}
       pinned={grid.pinsFirstColumn ? grid.widths[0] : 0}
       style={[styles.frame, style]}>
       <View
         role="table"
-        {...(Platform.OS === 'web' && {'aria-rowcount': rowCount})}
-        style={{width: grid.width}}>
+        {...(Platform.OS === 'web' && {
+          'aria-rowcount': rowCount,
+          'aria-colcount': grid.widths.length,
+        })}
+        style={[{width: grid.width}, STRICT_BREAKS]}>
         {children}
       </View>
     </Sideways>

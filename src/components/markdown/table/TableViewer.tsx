@@ -7,7 +7,7 @@ import type {TableSource} from '#/lib/markdown/tableRule'
 import {useSidewaysOffset} from '../Sideways'
 import {useDrawDistance} from '../useDrawDistance'
 import {FRAME_WIDTH, TableFrame} from './TableFrame'
-import {TableRow} from './TableRow'
+import {leastRowHeight, TableRow} from './TableRow'
 import {useGrid} from './useGrid'
 
 type Size = {width: number; height: number}
@@ -42,6 +42,10 @@ function FittedTable({table, size}: {table: TableSource; size: Size}) {
       <FlashList
         {...drawing}
         nestedScrollEnabled
+        // The list would find the first screen two rows at a time, laying out after each pair.
+        overrideProps={{
+          initialDrawBatchSize: Math.ceil(size.height / leastRowHeight(grid)),
+        }}
         data={grid.rows.slice(1)}
         extraData={grid}
         renderItem={({index}) => <TableRow grid={grid} index={index + 1} />}

@@ -1,3 +1,4 @@
+import {getOrCreate} from '#/lib/collections'
 import {PIECE_LENGTH} from '#/lib/markdown/source'
 import {type CellSize, isNumber} from '#/lib/markdown/tableLayout'
 import {cellsOf, type TableSource} from '#/lib/markdown/tableRule'
@@ -8,7 +9,14 @@ import {
 } from '#/lib/markdown/textWidth'
 import {withoutScheme} from '#/lib/url'
 
-import {type Part, plainText, readParts, type Run, type Scope} from '../runs'
+import {
+  isPlainText,
+  type Part,
+  plainText,
+  readParts,
+  type Run,
+  type Scope,
+} from '../runs'
 
 export type Cell = CellSize & {parts: Part[]; text: string}
 
@@ -37,7 +45,7 @@ function measureRuns(runs: readonly Run[], isHeader: boolean, size: CellSize) {
 function readCell(source: string, scope: Scope, isHeader: boolean): Cell {
   // A cell cannot be drawn in pieces, and its thousands of links or pictures would be a view each.
   const parts: Part[] =
-    source.length > PIECE_LENGTH
+    source.length > PIECE_LENGTH || isPlainText(source)
       ? [{type: 'text', runs: [{segment: {type: 'text', text: source}}]}]
       : readParts(source, scope, {cards: false})
   const text = plainText(parts)
@@ -56,13 +64,30 @@ function readCell(source: string, scope: Scope, isHeader: boolean): Cell {
 }
 
 /** The header and the first `count` rows, parsed and measured. */
-export const readRows = (
+export function readRows(
   table: TableSource,
   scope: Scope,
   count = Infinity,
-): Cell[][] =>
-  table.lines
+): Cell[][] {
+  // Most long tables repeat their values.
+  const known = new Map<string, Cell>()
+  const read = (source: string, row: number) =>
+    row === 0
+      ? readCell(source, scope, true)
+      : getOrCreate(known, source, () => readCell(source, scope, false))
+  return table.lines
     .slice(0, count + 1)
-    .map((_, row) =>
-      cellsOf(table, row).map(source => readCell(source, scope, row === 0)),
-    )
+    .map((_, row) => cellsOf(table, row).map(source => read(source, row)))
+}
+
+/** False if it has a line break or a picture, or a name whose length is not known yet. */
+export const isOneLine = (cell: Cell): boolean =>
+  !cell.text.includes('\n') &&
+  cell.parts.every(part => part.type === 'text') &&
+  !hasName(cell)
+
+export const hasName = ({parts}: Cell): boolean =>
+  parts.some(
+    part =>
+      part.type === 'text' && part.runs.some(({segment}) => 'hints' in segment),
+  )

@@ -1,10 +1,12 @@
 import * as fc from 'fast-check'
 
-import {CELL_PADDING, isNumber, layOutTable} from '../tableLayout'
+import {isNumber, layOutTable} from '../tableLayout'
 import {textWidth} from '../textWidth'
 
 const cell = (line, isNumber = false) => ({line, word: 0, isNumber})
-const ems = (width, fontSize) => (width - 2 * CELL_PADDING) / fontSize
+const ems = (width, fontSize, padding = 10) => (width - 2 * padding) / fontSize
+/** A table of these lines below short headings. */
+const headed = (...cells) => [cells.map(() => cell(1)), cells]
 
 test.each(['△', '×', '○', 'あ', '𠮷', '😀', '👨‍👩‍👧', '👍🏽', '🇯🇵', '❤️', '1️⃣'])(
   '%s is one wide character',
@@ -32,6 +34,8 @@ test('figures are told from prose', () => {
     '2027-01-06T10:30:00Z',
     '2027年1月6日（水）12:00',
     '¥1,000',
+    '1,234,567 kWh/month',
+    '1,200〜1,500キロカロリー',
     '2027年1月6日 12:00',
   ]
   expect(figures.filter(isNumber)).toEqual(figures)
@@ -64,7 +68,11 @@ test('one long cell wraps instead of widening the table', () => {
 })
 
 test('ten columns of prose stay readable, and scroll', () => {
-  const layout = layOutTable([[cell(3), ...Array(9).fill(cell(60))]], 14, 356)
+  const layout = layOutTable(
+    headed(cell(3), ...Array(9).fill(cell(60))),
+    14,
+    356,
+  )
   expect(layout).toMatchObject({overflows: true, pinsFirstColumn: true})
   for (const width of layout.widths.slice(1))
     expect(ems(width, 14)).toBeGreaterThanOrEqual(11)
@@ -74,21 +82,58 @@ test.each([[[36, 36]], [[2, 36, 36]]])(
   'prose in columns of %j ems leaves the next column in view',
   lines => {
     const {widths, width, overflows} = layOutTable(
-      [lines.map(line => cell(line))],
+      headed(...lines.map(line => cell(line))),
       15.75,
       286,
     )
     expect(overflows).toBe(true)
-    expect(286 - (width - widths.at(-1))).toBeGreaterThan(3 * CELL_PADDING)
+    expect(286 - (width - widths.at(-1))).toBeGreaterThan(30)
   },
 )
 
 test('a long identifier wraps within what the pinned column leaves', () => {
   const code = {line: 30, word: 20, isNumber: false}
-  const {widths} = layOutTable([[cell(2), code, cell(2)]], 15.75, 286)
+  const {widths} = layOutTable(headed(cell(2), code, cell(2)), 15.75, 286)
   expect(widths[0] + widths[1]).toBe(286)
-  expect(layOutTable([[cell(2), code]], 15.75, 286).overflows).toBe(false)
+  expect(layOutTable(headed(cell(2), code), 15.75, 286).overflows).toBe(false)
 })
+
+test('long headings wrap above a chart of marks, but only when it would not fit', () => {
+  const rows = [
+    [4, 8, 8, 8].map(line => cell(line)),
+    [4, 1, 1, 1].map(line => cell(line)),
+  ]
+  expect(layOutTable(rows, 14, 356).overflows).toBe(false)
+  for (const width of layOutTable(rows, 14, 600).widths.slice(1))
+    expect(ems(width, 14)).toBeGreaterThanOrEqual(8)
+})
+
+test('one long heading among many does not make the header taller', () => {
+  const rows = [[...Array(9).fill(cell(4)), cell(8)], Array(10).fill(cell(3))]
+  expect(ems(layOutTable(rows, 14, 356).widths[9], 14)).toBeGreaterThanOrEqual(
+    8,
+  )
+})
+
+test('terms beside their long definitions fit the smallest phone at the largest text', () => {
+  const {widths, overflows} = layOutTable(headed(cell(14), cell(50)), 16.8, 286)
+  expect(overflows).toBe(false)
+  expect(ems(widths[1], 16.8)).toBeGreaterThanOrEqual(8)
+})
+
+test('a calendar gives up padding instead of scrolling', () => {
+  expect(
+    layOutTable(headed(...Array(7).fill(cell(1.2))), 16.8, 286),
+  ).toMatchObject({overflows: false, padding: 6})
+})
+
+test.each([286, 326, 341, 356])(
+  'labels that wrap are pinned within %i',
+  room => {
+    const rows = headed(cell(13), ...Array(8).fill(cell(3)))
+    expect(layOutTable(rows, 14, room).pinsFirstColumn).toBe(true)
+  },
+)
 
 test('a larger font scale widens the columns, and unpins one that takes too much', () => {
   const rows = [Array(6).fill(cell(6))]
@@ -97,7 +142,7 @@ test('a larger font scale widens the columns, and unpins one that takes too much
   expect([usual.pinsFirstColumn, large.pinsFirstColumn]).toEqual([true, false])
 })
 
-test('any table fills its room, keeps short text and figures whole, and pins at most 40%', async () => {
+test('any table fills its room, keeps short columns and figures whole, and pins at most 40%', async () => {
   const anyCell = fc.record({
     line: fc.nat(40),
     word: fc.nat(20),
@@ -115,21 +160,22 @@ test('any table fills its room, keeps short text and figures whole, and pins at 
       fc.integer({min: 11, max: 48}),
       fc.integer({min: 150, max: 1400}),
       (rows, size, room) => {
-        const {widths, width, overflows, pinsFirstColumn} = layOutTable(
-          rows,
-          size,
-          room,
-        )
+        const {widths, width, padding, overflows, pinsFirstColumn} =
+          layOutTable(rows, size, room)
         expect(widths.reduce((a, b) => a + b)).toBe(width)
         expect(width).toBeGreaterThanOrEqual(room)
         expect(overflows).toBe(width > room)
         if (pinsFirstColumn) expect(widths[0]).toBeLessThanOrEqual(room * 0.4)
-        for (const row of rows)
+        const isShort = i => rows.slice(1).every(row => row[i].line <= 8)
+        rows.forEach((row, r) =>
           row.forEach(({line, isNumber}, i) =>
-            expect(ems(widths[i], size)).toBeGreaterThanOrEqual(
-              isNumber ? line : Math.min(line, 8),
+            expect(ems(widths[i], size, padding)).toBeGreaterThanOrEqual(
+              isNumber || (r > 0 && isShort(i))
+                ? line
+                : Math.min(line, Math.max(5, Math.min(line / 3, 8))),
             ),
-          )
+          ),
+        )
       },
     ),
     {numRuns: 500},
