@@ -104,7 +104,14 @@ test('unread survives a restart, a read group says what is new, and all of it sh
   page,
   site,
 }) => {
-  site.seed([post, ...NAMES])
+  const hidden = ren.sign({
+    kind: 42,
+    content: '隠した発言',
+    created_at: now() - 3600,
+    tags: [['e', post.id, '', 'root'], toHinata],
+  })
+  const hiding = hinata.sign({kind: 43, tags: [['e', hidden.id]]})
+  site.seed([post, ...NAMES, hidden, hiding])
   await app.open('/', {as: hinata})
   site.seed([reaction(mio, post)])
   const unread = shown(page, 'notifications-unread')
@@ -124,7 +131,11 @@ test('unread survives a restart, a read group says what is new, and all of it sh
   await expect(shown(page, 'notification-new')).toHaveCount(0)
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
-    .toMatch(new RegExp(`(?=.*そうた)(?=.*people[^}]*${sota.pubkey})`))
+    .toMatch(
+      new RegExp(
+        `(?=.*そうた)(?=.*${hiding.sig})(?=.*people[^}]*${sota.pubkey})`,
+      ),
+    )
 
   for (const relay of site.relays) relay.switches.silent = true
   await page.reload()
@@ -133,6 +144,7 @@ test('unread survives a restart, a read group says what is new, and all of it sh
   await expect(group).toContainText(/ほか1人がリアクションしました新作のプリン/)
   expect(await chipsOf(group)).toEqual(['🎉 2件', 'いいね 1件'])
   await expect(shown(page, 'notification-new')).toHaveCount(0)
+  await expect(shown(page, 'notification-item')).toHaveCount(0)
 })
 
 test('the bell stops at 99+, older days load on scroll under a pinned heading, and arrivals move nothing', async ({

@@ -45,7 +45,7 @@ export const ItemRow = memo(function ItemRow({row}: {row: Row}) {
         ) : (
           <PostBody event={event} lines={LINES} />
         )}
-        {hasControls && <PostControls event={event} />}
+        {hasControls && <PostControls inRow event={event} />}
       </View>
     </RowFrame>
   )

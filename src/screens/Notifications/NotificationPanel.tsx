@@ -27,8 +27,6 @@ import {ICON_COLUMN} from './RowFrame'
 const MOST_FACES = 5
 /** For "+N" and the chevron after the avatars. */
 const EXPANDER_ROOM = 80
-/** Below this, the largest text would push the last tab's full name out of sight. */
-const NARROW = 310
 
 /** The drawer's content. It is there while the drawer slides, but only an `open` one marks rows as read. */
 export function NotificationPanel({
@@ -77,7 +75,7 @@ export function NotificationPanel({
         items={[
           {id: 'all', label: t`すべて`},
           {id: 'talk', label: t`返信など`},
-          {id: 'reactions', label: width < NARROW ? t`反応` : t`リアクション`},
+          {id: 'reactions', label: t`リアクション`},
         ]}
       />
       <Toggle

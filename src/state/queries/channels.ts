@@ -1,6 +1,7 @@
 import {useQuery} from '@tanstack/react-query'
 import {useEffect} from 'react'
 
+import {isDefined, unique} from '#/lib/collections'
 import {
   type Channel,
   channelMessagesFilter,
@@ -72,16 +73,37 @@ export function useChannel(
 
 /** Tells the messages that the user hid in another client. Nobody else's requests count. */
 export function useHiddenMessages(): (message: NostrEvent) => boolean {
-  const {owner, pubkey, pool} = useSession()
+  const {owner, pubkey, pool, cache} = useSession()
   const relays = useReadRelays(owner, 'channel')
+  const cached = () =>
+    cache
+      .recall('drawer', 'hidden')
+      .map(id => pool.store.get(id))
+      .filter(isDefined)
   const {data} = useQuery({
     queryKey: ['hiddenMessages', relays],
     enabled: !!pubkey,
     staleTime: 5 * 60_000,
-    queryFn: async () =>
-      (await pool.query(relays, [hideRequestsFilter(owner)])).events,
+    initialData: cached,
+    initialDataUpdatedAt: 0,
+    async queryFn() {
+      const {events, complete} = await pool.query(relays, [
+        hideRequestsFilter(owner),
+      ])
+      // A request stands until a relay that had it answers without it.
+      const unanswered = cached().filter(
+        ({id}) => !pool.store.seenOn(id).some(url => complete.includes(url)),
+      )
+      const requests = unique([...events, ...unanswered])
+      cache.remember(
+        'drawer',
+        'hidden',
+        requests.map(({id}) => id),
+      )
+      return requests
+    },
   })
-  return readHidden(data ?? [])
+  return readHidden(data)
 }
 
 export function useLatestMessage(channel: string): NostrEvent | undefined {
