@@ -33,6 +33,7 @@ export type KeyIndex = z.infer<typeof indexSchema>
 type Change = (index: KeyIndex) => Partial<KeyIndex>
 
 const NAME = 'accounts'
+export const secretName = (pubkey: string): string => `secret.${pubkey}`
 const EMPTY: KeyIndex = {v: 1, accounts: [], adding: [], removing: []}
 
 const parse = (stored: string | null) =>
@@ -59,9 +60,16 @@ export const changeIndex = async (change: Change): Promise<void> =>
   rewrite(await readSlot(NAME), change)
 
 /** What the spare says is newer, except for what it could not know: labels and dates. */
-function merge(first: KeyIndex, spare: KeyIndex): Partial<KeyIndex> {
+function merge(
+  first: KeyIndex,
+  spare: KeyIndex,
+  removed: string[],
+): Partial<KeyIndex> {
   const entries = new Map(first.accounts.map(entry => [entry.pubkey, entry]))
-  for (const pubkey of spare.removing) entries.delete(pubkey)
+  for (const pubkey of [...removed, ...spare.removing]) {
+    if (!spare.accounts.some(entry => entry.pubkey === pubkey))
+      entries.delete(pubkey)
+  }
   for (const entry of spare.accounts) {
     const old = entries.get(entry.pubkey) ?? entry
     entries.set(entry.pubkey, {
@@ -88,8 +96,13 @@ export async function openIndex(): Promise<void> {
   if (slot.name === NAME) return
   const text = await secretStore.get(NAME).catch(() => undefined)
   if (text === undefined) return
-  await rewrite({name: NAME, text}, first =>
-    merge(first, parse(slot.text) ?? EMPTY),
-  )
+  const spare = parse(slot.text) ?? EMPTY
+  // An account removed meanwhile has left no trace but the absence of its secret.
+  const removed: string[] = []
+  for (const {pubkey} of parse(text)?.accounts ?? []) {
+    const hex = await secretStore.get(secretName(pubkey)).catch(() => '')
+    if (hex === null) removed.push(pubkey)
+  }
+  await rewrite({name: NAME, text}, first => merge(first, spare, removed))
   await secretStore.remove(slot.name)
 }

@@ -8,7 +8,13 @@ import {secretStore} from '#/platform/secretStore'
 import {withLock} from '#/platform/sharedStorage'
 
 import {fingerprintOf} from './fingerprint'
-import {changeIndex, type Entry, openIndex, readIndex} from './keyIndex'
+import {
+  changeIndex,
+  type Entry,
+  openIndex,
+  readIndex,
+  secretName,
+} from './keyIndex'
 import {parseSecret} from './parseSecret'
 import {writeChecked} from './writeChecked'
 
@@ -20,7 +26,6 @@ export type Account = Omit<Entry, 'fingerprint'> & {
 /** The account is listed but its secret cannot be read, as after restoring a backup. */
 export class MissingSecretError extends Error {}
 
-const secretName = (pubkey: string) => `secret.${pubkey}`
 const exclusively = <T>(task: () => Promise<T>) => withLock('keys', task)
 const without = (list: string[], pubkey: string) =>
   list.filter(other => other !== pubkey)

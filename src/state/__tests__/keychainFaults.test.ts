@@ -13,6 +13,7 @@ import {prepareDevice, startSession} from '#test/world'
 import {
   importAccount,
   labelAccount,
+  removeAccount,
   retryAccounts,
   useAccounts,
 } from '../accounts'
@@ -79,6 +80,16 @@ test('an index that cannot be decrypted is left alone while keys are imported, a
     {pubkey: chika.pubkey, hasSecret: true},
   ])
   expect([...SecureStore.entries.keys()].join()).not.toContain('spare')
+})
+
+test('an account removed meanwhile does not return with the index', async () => {
+  await startSession({relays: [], people: [aoi, person('gone')]})
+  const mend = damageKeychain()
+  await startSession()
+  await removeAccount(accounts()[1].pubkey)
+  mend()
+  await startSession()
+  expect(accounts()).toMatchObject([{pubkey: aoi.pubkey}])
 })
 
 test('a spare that cannot be decrypted is not overwritten either', async () => {
