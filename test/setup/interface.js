@@ -15,9 +15,10 @@ jest.mock(
 // The preset's Modal never reports that it has gone, which iOS does and sheets wait for.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const {createElement, useEffect, useEffectEvent} = require('react')
+  const {Platform} = require('react-native')
   function Modal({visible = true, ...props}) {
     const dismissed = useEffectEvent(() => {
-      if (require('react-native').Platform.OS === 'ios') props.onDismiss?.()
+      if (Platform.OS === 'ios') props.onDismiss?.()
     })
     useEffect(
       () => (visible ? () => void setTimeout(dismissed) : undefined),
