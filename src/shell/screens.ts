@@ -13,7 +13,7 @@ import {searchScreens} from '#/screens/Search'
 import {settingsScreens} from '#/screens/Settings'
 import {statusScreens} from '#/screens/Status'
 
-export const screens: Screens = {
+export const screens: Required<Screens> = {
   ...accountScreens,
   ...articleScreens,
   ...badgeScreens,

@@ -5,7 +5,7 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native'
-import {Linking} from 'react-native'
+import {Linking, Platform} from 'react-native'
 
 import {eventCode} from '#/nostr/codes'
 import {openLightbox} from '#/state/lightbox'
@@ -202,4 +202,13 @@ test("the status bar follows the app's own scheme, and a toast lets taps through
   expect(screen.getByTestId('toast')).toHaveStyle({pointerEvents: 'box-none'})
   await press('元に戻す')
   expect(onPress).toHaveBeenCalled()
+})
+
+test('the lightbox asks Android for no larger a bitmap than it can draw', async () => {
+  await renderApp({relays: [await startRelay()]})
+  await act(async () => openLightbox([{...PICTURE, alt: '山'}]))
+  expect(screen.getByLabelText('山').props).toMatchObject({
+    source: [{width: 4096, height: 4096}],
+    allowDownscaling: Platform.OS === 'android',
+  })
 })
