@@ -123,6 +123,31 @@ test('the last key is kept when the app is hidden, and a tab asks before closing
   await expect(body).toHaveValue('一二三')
 })
 
+test('a draft that another device replaced unseen is listed beside the winner', async ({
+  app,
+  page,
+  site,
+}) => {
+  await app.open('/articles', {as: hinata})
+  await tab(page, '自分の下書き').click()
+  await write(page, '題', 'あちらの文')
+  const save = async () => {
+    await shown(page, 'draft-save').click()
+    await expect(shown(page, 'draft-state')).toHaveText('リレーに保存済み')
+  }
+  await save()
+  await field(page, '本文').fill('こちらの文')
+  await save()
+  await button(page, '戻る').click()
+  // The first text again, from a device that never read the second.
+  const first = site.relays.flatMap(relay => relay.published)[0]
+  site.seed([hinata.sign({...first, created_at: first.created_at + 120})])
+  await expect(shown(page, 'draft-row')).toHaveText([
+    /あちらの文.*リレーに保存済み.*両方を残しています/,
+    /こちらの文.*この端末のみ.*両方を残しています/,
+  ])
+})
+
 test('a refused article keeps its draft until the retry is accepted', async ({
   app,
   page,

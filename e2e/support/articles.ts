@@ -55,9 +55,15 @@ export function measureTables(tables) {
         const lines = new Set()
         const walker = document.createTreeWalker(cell, NodeFilter.SHOW_TEXT)
         while (walker.nextNode()) {
-          const range = document.createRange()
-          range.selectNode(walker.currentNode)
-          for (const text of range.getClientRects()) {
+          const node = walker.currentNode
+          // A space at the end of a line hangs past it, unseen.
+          const words = [...node.data.matchAll(/[^ ]+/g)].flatMap(word => {
+            const range = document.createRange()
+            range.setStart(node, word.index)
+            range.setEnd(node, word.index + word[0].length)
+            return [...range.getClientRects()]
+          })
+          for (const text of words) {
             if (text.width === 0) continue
             lines.add(Math.round((text.top + text.bottom) / 2))
             const inside =
