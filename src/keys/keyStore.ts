@@ -63,15 +63,6 @@ export async function withSecret<T>(
   return lend(hex, operation)
 }
 
-/** For a comparison, which needs no proof of whose the secret is. Working that out is slow on a phone. */
-export async function testSecret(
-  pubkey: string,
-  test: (secret: Uint8Array) => boolean,
-): Promise<boolean> {
-  const hex = await readHex(pubkey)
-  return !!hex && lend(hex, test)
-}
-
 export const openKeyStore = (): Promise<void> => exclusively(openIndex)
 
 export async function listAccounts(): Promise<Account[]> {

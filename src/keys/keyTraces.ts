@@ -1,8 +1,7 @@
-import {bytesToHex} from '@noble/hashes/utils.js'
-
 import {fold} from '#/lib/text'
 
-import {compact, groupsOf, writeNsec} from './keyText'
+import {HALF} from './fingerprint'
+import {compact, writeNsec} from './keyText'
 
 // A search is sent as it is typed. With the pubkey known, the rest of a key can be worked out from about half of it.
 const BROKEN_UP_NSEC = /n(crypt)?sec1[02-9ac-hj-np-z]{20}/g
@@ -16,16 +15,11 @@ const ALPHABET = 'qpzry9x8gf2tvdw0s3jn54khce6mua7l'
 const GENERATORS = [0x3b6a57b2, 0x26508e6d, 0x1ea119fa, 0x3d4233dd, 0x2a1462b3]
 const BODY_LENGTH = 58
 const BODY = new RegExp(`[${ALPHABET}]{${BODY_LENGTH},}`, 'g')
-
-/** 64 bits of hex: too many to occur by chance, and too few to help in finding the rest. */
-const PIECE = 16
-const STRIDE = 4
-const RUN = new RegExp(`[0-9a-z]{${PIECE},}`, 'g')
-const KEY_LIKE = new RegExp(`[0-9a-f]{${PIECE}}|[1${ALPHABET}]{${PIECE}}`)
+const HEX_RUN = new RegExp(`[0-9a-f]{${HALF},}`, 'g')
 
 const bodyOf = (nsec: string) => nsec.slice(nsec.indexOf('1') + 1)
 
-/** As `nsec1xxxx…`, which guides to Nostr are full of, or a row of zeros. */
+/** As `nsec1xxxx…`, which guides to Nostr are full of. */
 const isFiller = (text: string) => new Set(text).size < 3
 
 const FEEDBACK = [...ALPHABET].map((_, top) =>
@@ -58,10 +52,13 @@ function containsBody(run: string): boolean {
   return false
 }
 
-/** Whether the text holds anybody's nsec or ncryptsec; and the stretches of it that could be part of a key. */
-export function findTraces(text: string): {hasCode: boolean; runs: string[]} {
+/** Whether the text holds anybody's nsec or ncryptsec; and its runs of hex that could be half a key. */
+export function findTraces(text: string): {
+  hasCode: boolean
+  hexRuns: string[]
+} {
   const joined = compact(text.replace(ESCAPED_SPACE, ''))
-  const runs = joined.replace(PUNCTUATION, '').match(RUN) ?? []
+  const bare = joined.replace(PUNCTUATION, '')
   const prefixed = [
     ...(joined.match(BROKEN_UP_NSEC) ?? []),
     ...(joined.includes('sec1') ? (fold(text).match(MISTYPED_NSEC) ?? []) : []),
@@ -69,20 +66,7 @@ export function findTraces(text: string): {hasCode: boolean; runs: string[]} {
   return {
     hasCode:
       !prefixed.map(bodyOf).every(isFiller) ||
-      runs.some(run => run.match(BODY)?.some(containsBody)),
-    runs: runs.filter(run => KEY_LIKE.test(run)),
+      (bare.match(BODY) ?? []).some(containsBody),
+    hexRuns: bare.match(HEX_RUN) ?? [],
   }
-}
-
-/** Whether the runs hold the first 16, or any 19, characters of this key: in hex, or as its nsec with or without group numbers. */
-export function containsPiece(runs: string, secret: Uint8Array): boolean {
-  const nsec = writeNsec(secret)
-  const numbered = groupsOf(bodyOf(nsec)).map((group, i) => `${i + 2}${group}`)
-  return [bytesToHex(secret), bodyOf(nsec), numbered.join('')].some(written => {
-    for (let at = 0; at < written.length - PIECE + STRIDE; at += STRIDE) {
-      const piece = written.slice(0, at + PIECE).slice(-PIECE)
-      if (runs.includes(piece) && !isFiller(piece)) return true
-    }
-    return false
-  })
 }

@@ -111,11 +111,8 @@ export const goToCheck = (): Promise<NewKey> =>
 export const putNewKeyAside = (putAside: boolean): Promise<NewKey> =>
   update({putAside})
 
-export const withNewKey = async <T>(
-  operation: (secret: Uint8Array) => T,
-): Promise<T> => lend((await readExisting()).hex, operation)
-
-export const readNewKey = (): Promise<string> => withNewKey(writeNsec)
+export const readNewKey = async (): Promise<string> =>
+  lend((await readExisting()).hex, writeNsec)
 
 export async function newKeyFingerprint(): Promise<Fingerprint | undefined> {
   const stored = await read()
