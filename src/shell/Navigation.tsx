@@ -8,7 +8,7 @@ import {
 import {createNativeStackNavigator} from '@react-navigation/native-stack'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import {type ComponentType, useState} from 'react'
-import {View} from 'react-native'
+import {Platform, View} from 'react-native'
 
 import {Boundary} from '#/components/Boundary'
 import {Screen} from '#/components/Screen'
@@ -118,6 +118,9 @@ export function Navigation() {
   )
 }
 
+/** A browser still scrolls what is `hidden` to bring something into view. The style types lack `clip`. */
+const UNSCROLLABLE = (Platform.OS === 'web' ? 'clip' : 'hidden') as 'hidden'
+
 const useStyles = themed(colors => ({
   // The closed drawer lies beside the column, and would otherwise widen the page.
   column: {
@@ -125,7 +128,7 @@ const useStyles = themed(colors => ({
     width: '100%',
     maxWidth: COLUMN,
     alignSelf: 'center',
-    overflow: 'hidden',
+    overflow: UNSCROLLABLE,
     boxShadow: `0 0 0 ${HAIRLINE}px ${colors.divider}`,
   },
   wide: {maxWidth: '100%'},
