@@ -466,13 +466,17 @@ test('no line ends in the mark of a hashtag or a mention', async ({
   expect(Math.min(...firstLines)).toBeGreaterThan(1.5)
 })
 
-test('people without a picture have avatars of different colours', async ({
+test('people without a picture or a name differ in colour and in the end of their key', async ({
   app,
   page,
   site,
 }) => {
   site.seed([sign(mio, '一人目', 1), sign(ren, '二人目', 2)])
-  await app.open()
+  await page.setViewportSize({width: 320, height: 568})
+  await app.open('/', {settings: {textSize: 'l'}})
+  await expect(
+    row(page, '一人目').getByText(mio.npub.slice(-4), {exact: true}),
+  ).toBeInViewport({ratio: 0.98})
   const colorOf = avatar =>
     avatar
       .locator('div[aria-hidden]')

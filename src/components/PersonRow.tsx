@@ -7,7 +7,7 @@ import {useProfile} from '#/state/queries/profile'
 import {HAIRLINE, space, themed} from '#/theme'
 
 import {Avatar} from './Avatar'
-import {PersonName} from './PersonName'
+import {NameLine} from './NameLine'
 import {ShortCode} from './ShortCode'
 import {Text} from './Text'
 import {Touchable} from './Touchable'
@@ -40,19 +40,13 @@ export function PersonRow({
         style={styles.person}>
         <Avatar pubkey={pubkey} size={42} />
         <View style={styles.names}>
-          {label === shortPersonCode(pubkey) ? (
-            <ShortCode bold size={16} pubkey={pubkey} />
+          <NameLine pubkey={pubkey} size={16} />
+          {name ? (
+            <Text color="secondary" numberOfLines={1}>{`@${name}`}</Text>
           ) : (
-            <>
-              <Text bold size={16} numberOfLines={1}>
-                <PersonName pubkey={pubkey} size={16} />
-              </Text>
-              {name ? (
-                <Text color="secondary" numberOfLines={1}>{`@${name}`}</Text>
-              ) : (
-                <ShortCode color="secondary" pubkey={pubkey} />
-              )}
-            </>
+            label !== shortPersonCode(pubkey) && (
+              <ShortCode color="secondary" pubkey={pubkey} />
+            )
           )}
         </View>
       </Touchable>

@@ -19,6 +19,6 @@ export function ShortCode({pubkey, ...look}: TextProps & {pubkey: string}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', flexShrink: 1},
   head: {flexShrink: 1},
 })

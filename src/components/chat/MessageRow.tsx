@@ -16,11 +16,10 @@ import {space, themed} from '#/theme'
 
 import {Age} from '../Age'
 import {IconButton} from '../Button'
-import {PersonName} from '../PersonName'
+import {NameLine} from '../NameLine'
 import {PostBody} from '../post/PostBody'
 import {showPostMenu} from '../post/postMenu'
 import {ProfileButton} from '../ProfileButton'
-import {Text} from '../Text'
 import {Excerpt} from './Excerpt'
 
 export const MessageRow = memo(function MessageRow({
@@ -40,9 +39,7 @@ export const MessageRow = memo(function MessageRow({
       <ProfileButton pubkey={event.pubkey} size={35} style={styles.avatar} />
       <View style={styles.main}>
         <View style={styles.byline}>
-          <Text bold numberOfLines={1} style={styles.name}>
-            <PersonName pubkey={event.pubkey} size={14} />
-          </Text>
+          <NameLine pubkey={event.pubkey} size={14} />
           <Age time={event.created_at} />
         </View>
         {parent && isMessage(parent) && isVisible(parent) && (
@@ -68,7 +65,6 @@ const useStyles = themed(colors => ({
   avatar: {paddingTop: space.xxs},
   main: {flex: 1, gap: space.xxs},
   byline: {flexDirection: 'row', alignItems: 'baseline', gap: 6},
-  name: {flexShrink: 1},
   parent: {
     paddingLeft: space.sm,
     borderLeftWidth: 2,

@@ -9,8 +9,7 @@ import {TOUCH} from '#/theme'
 
 import {Age} from '../Age'
 import {Avatar} from '../Avatar'
-import {PersonName} from '../PersonName'
-import {Text} from '../Text'
+import {NameLine} from '../NameLine'
 import {Touchable} from '../Touchable'
 
 /** Who wrote a post and when. It is also how a screen reader or keyboard opens the post. */
@@ -35,9 +34,7 @@ export function Byline({
       onPress={onPress}
       style={styles.byline}>
       {small && <Avatar pubkey={pubkey} size={18} />}
-      <Text bold size={size} numberOfLines={1} style={styles.name}>
-        <PersonName pubkey={pubkey} size={size} />
-      </Text>
+      <NameLine pubkey={pubkey} size={size} />
       <Age time={created_at} />
     </Touchable>
   )
@@ -53,5 +50,4 @@ const styles = StyleSheet.create({
     marginVertical: -10,
     paddingVertical: 10,
   },
-  name: {flexShrink: 1},
 })

@@ -5,7 +5,7 @@ import {View} from 'react-native'
 
 import {Avatar} from '#/components/Avatar'
 import {FloatingButton} from '#/components/FloatingButton'
-import {PersonName} from '#/components/PersonName'
+import {NameLine} from '#/components/NameLine'
 import {Screen} from '#/components/Screen'
 import {StatusCard} from '#/components/StatusCard'
 import {Text} from '#/components/Text'
@@ -39,9 +39,7 @@ function Person({pubkey, events}: StatusGroup) {
         onPress={() => openProfile(pubkey)}
         style={styles.person}>
         <Avatar pubkey={pubkey} size={35} />
-        <Text bold size={16} numberOfLines={1} style={styles.name}>
-          <PersonName pubkey={pubkey} size={16} />
-        </Text>
+        <NameLine pubkey={pubkey} size={16} />
         {isOwn && <Text color="link">{t`あなた`}</Text>}
       </Touchable>
       <View style={styles.cards}>
@@ -106,6 +104,5 @@ const useStyles = themed(colors => ({
     gap: 10,
     minHeight: TOUCH,
   },
-  name: {flexShrink: 1},
   cards: {gap: space.sm, marginLeft: 45},
 }))
