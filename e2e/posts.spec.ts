@@ -491,3 +491,25 @@ test('people without a picture or a name differ in colour and in the end of thei
     .poll(async () => [...new Set(await Promise.all(avatars.map(colorOf)))])
     .toHaveLength(3)
 })
+
+test('after posting from far down the feed, the Home tab goes all the way up to the post', async ({
+  app,
+  page,
+  site,
+}) => {
+  const posts = Array.from({length: 25}, (_, i) =>
+    sign(mio, `第${i}話${'\n続き'.repeat(i % 4)}`, i + 1),
+  )
+  site.seed(posts)
+  await app.open('/', {as: hinata})
+  await expect(row(page, '第0話')).toBeVisible()
+  await page.mouse.move(150, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, 400)
+    await expect(row(page, '第15話')).toBeInViewport({timeout: 300})
+  }).toPass()
+  await app.post(`新しい投稿 nostr:${eventCode(posts[3])}`)
+  await expect(shown(page, 'toast')).toHaveText('投稿しました')
+  await shown(page, 'footer').getByRole('tab', {name: 'ホーム'}).click()
+  await expect(row(page, '新しい投稿')).toBeInViewport({ratio: 0.98})
+})

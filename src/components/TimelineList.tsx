@@ -1,6 +1,6 @@
 import {t} from '@lingui/core/macro'
 import {useScrollToTop} from '@react-navigation/native'
-import {FlashList, type FlashListRef} from '@shopify/flash-list'
+import {FlashList} from '@shopify/flash-list'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
 import {
   type ReactElement,
@@ -55,13 +55,16 @@ export function TimelineList<Item>({
 }: Props<Item>) {
   const {phase, hasMore, heldCount, loadOlder} = timeline
   const colors = useColors()
-  const list = useRef<FlashListRef<Item>>(null)
-  useScrollToTop(list)
   // At the top, new rows push in; further down, what is being read stays put.
   const [scrolled, setScrolled] = useState(false)
 
-  // Revealing starts a new list at the top; a scroll there would race with that anchoring.
-  const [reveals, setReveals] = useState(0)
+  // Going to the top starts a new list there; a scroll would race with that anchoring and stop short.
+  const [starts, setStarts] = useState(0)
+  function startAtTop() {
+    setStarts(count => count + 1)
+    setScrolled(false)
+  }
+  useScrollToTop({current: {scrollToTop: () => scrolled && startAtTop()}})
 
   // A page can be all duplicates or all muted, and then the list reports its end no second time.
   const end = useRef({count: 0, pages: 0})
@@ -98,8 +101,7 @@ export function TimelineList<Item>({
   return (
     <View style={styles.fill}>
       <FlashList
-        key={reveals}
-        ref={list}
+        key={starts}
         data={items}
         keyExtractor={keyOf}
         renderItem={({item}) => (
@@ -133,8 +135,7 @@ export function TimelineList<Item>({
           label={heldCount > 99 ? t`新着99件以上` : t`新着${heldCount}件`}
           style={styles.pill}
           onPress={() => {
-            setReveals(reveals + 1)
-            setScrolled(false)
+            startAtTop()
             timeline.reveal()
           }}
         />
