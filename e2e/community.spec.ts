@@ -17,6 +17,14 @@ const message = (room, content, created_at = now() - 60) =>
   mio.sign({kind: 42, created_at, content, tags: [['e', room.id, '', 'root']]})
 const roomPath = ({id}) => `/channel/${neventEncode({id, kind: 40})}`
 
+/** Returns the send box. */
+async function enterEmptyRoom(app, site) {
+  const room = channel('部屋')
+  site.seed([room])
+  await app.open(roomPath(room), {as: hinata})
+  return shown(app.page, 'chat-text')
+}
+
 test('one account creates a channel and posts; another sees the preview, answers live and pins it', async ({
   app,
   otherApp,
@@ -128,10 +136,7 @@ test('messages typed while the last is being signed are each sent once, in order
   page,
   site,
 }) => {
-  const room = channel('部屋')
-  site.seed([room])
-  await app.open(roomPath(room), {as: hinata})
-  const box = shown(page, 'chat-text')
+  const box = await enterEmptyRoom(app, site)
   // All in one task, so that no signing can finish in between.
   const rush = text =>
     box.evaluate((input, keys) => {
@@ -165,10 +170,7 @@ test('the send box waits for the IME, and loses nothing when sending fails', asy
   page,
   site,
 }) => {
-  const room = channel('部屋')
-  site.seed([room])
-  await app.open(roomPath(room), {as: hinata})
-  const box = shown(page, 'chat-text')
+  const box = await enterEmptyRoom(app, site)
   await box.click()
   const ime = await context.newCDPSession(page)
   const draft = {text: 'へんかん', selectionStart: 4, selectionEnd: 4}

@@ -145,4 +145,8 @@ test('the detail counts past the cap of 500, lists who reacted, and follows a wi
   await expect(shown(page, 'reactor').first()).toHaveAccessibleName(/😀$/)
   await shown(page, 'reactor').first().click()
   await expect(page).toHaveURL(/\/profile\/npub1/)
+
+  // A row does not page past the cap, so it says that there may be more.
+  await shown(page, 'footer').getByRole('tab', {name: 'ホーム'}).click()
+  await expect(shown(page, 'post-like')).toHaveText('519+')
 })
