@@ -279,11 +279,12 @@ test.each([
   ],
   [
     '37: a draft',
-    draftTemplate(`31234:${mio.pubkey}:x`, 'sealed', NOW),
+    draftTemplate(`31234:${mio.pubkey}:x`, 'sealed', NOW, {known: []}),
     31234,
     [
       ['d', 'x'],
       ['k', '30023'],
+      ['seen', ''],
     ],
   ],
   [

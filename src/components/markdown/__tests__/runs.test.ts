@@ -73,7 +73,7 @@ test('the short cut for plain cells changes nothing', async () => {
       if (isPlainText(text))
         expect(runsOf(text)).toEqual([{type: 'text', text}])
     }),
-    {numRuns: 1000},
+    {seed: 1, numRuns: 1000},
   )
 })
 

@@ -149,6 +149,7 @@ describe('limits', () => {
           true,
         )
       }),
+      {seed: 1},
     )
   })
 })

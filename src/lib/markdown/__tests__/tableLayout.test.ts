@@ -178,6 +178,6 @@ test('any table fills its room, keeps short columns and figures whole, and pins 
         )
       },
     ),
-    {numRuns: 500},
+    {seed: 1, numRuns: 500},
   )
 })
