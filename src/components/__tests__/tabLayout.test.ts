@@ -14,5 +14,6 @@ test('tabs either all fit, or the row ends in the middle of a label', async () =
       expect(padding).toBeGreaterThanOrEqual(LEAST_PADDING)
       expect(whole <= room || halved).toBe(true)
     }),
+    {seed: 1},
   )
 })

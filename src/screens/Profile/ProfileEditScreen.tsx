@@ -71,7 +71,7 @@ function Form() {
 
   return (
     <FormScreen
-      title={t`プロフィールを編集`}
+      title={t`プロフィール編集`}
       action={save}
       disabled={!touched || uploading.picture || uploading.banner}
       onSubmit={handleSubmit(() => save.run())}>
@@ -118,7 +118,7 @@ export function ProfileEditScreen() {
   const {status} = useEvent(pubkey && profileAddress(pubkey))
   if (pubkey && status !== 'loading') return <Form />
   return (
-    <Screen title={t`プロフィールを編集`}>
+    <Screen title={t`プロフィール編集`}>
       {pubkey ? <Skeleton rows={3} /> : <SignInState />}
     </Screen>
   )

@@ -8,6 +8,7 @@ import {Screen, ScrollBody} from '#/components/Screen'
 import {Terms} from '#/components/Terms'
 import {Text} from '#/components/Text'
 import {showSheet} from '#/state/overlays'
+import {space} from '#/theme'
 
 import licences from './licences.json'
 
@@ -15,7 +16,7 @@ export function TermsScreen() {
   return (
     <Screen title={t`利用規約`}>
       <ScrollBody padded>
-        <View tabIndex={0}>
+        <View tabIndex={0} style={{gap: space.lg}}>
           <Terms />
         </View>
       </ScrollBody>
