@@ -91,6 +91,44 @@ test('new posts wait behind a pill, and scrolling pages back to the oldest', asy
   await expect(shownText(page, '新しい話')).toBeInViewport()
 })
 
+test.describe('with a finger', () => {
+  test.use({hasTouch: true})
+  test('a pull at the top refreshes the feed, as does its open tab', async ({
+    app,
+    context,
+    page,
+    site,
+  }) => {
+    const post = cast.mio.sign({content: '引っぱって更新'})
+    const like = who =>
+      who.sign({kind: 7, content: '+', tags: [['e', post.id]]})
+    site.seed([post, like(cast.ren)])
+    await app.open()
+    const likes = shown(page, 'post-like')
+    await expect(likes).toHaveText('1')
+    const screen = await context.newCDPSession(page)
+    async function pull(distance) {
+      const touch = (type, touchPoints) =>
+        screen.send('Input.dispatchTouchEvent', {type, touchPoints})
+      await touch('touchStart', [{x: 200, y: 400}])
+      for (let y = 20; y <= distance; y += 20)
+        await touch('touchMove', [{x: 200, y: 400 + y}])
+      await touch('touchEnd', [])
+    }
+
+    site.seed([like(cast.sota)])
+    await pull(40)
+    await page.waitForTimeout(500)
+    await expect(likes).toHaveText('1')
+    await pull(140)
+    await expect(likes).toHaveText('2')
+
+    site.seed([like(cast.kaede)])
+    await page.getByRole('tab', {name: 'ホーム'}).click()
+    await expect(likes).toHaveText('3')
+  })
+})
+
 test('a post that no relay confirms shows 投稿失敗, and the retry sends the same event', async ({
   app,
   page,

@@ -14,6 +14,8 @@
       #root {
         height: 100%;
         margin: 0;
+        /* A pull refreshes the list, not the page. */
+        overscroll-behavior-y: none;
       }
       body {
         overflow: hidden;

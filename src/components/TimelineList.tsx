@@ -9,17 +9,18 @@ import {
   useRef,
   useState,
 } from 'react'
-import {RefreshControl, StyleSheet, View} from 'react-native'
+import {StyleSheet, View} from 'react-native'
 
 import {type NostrEvent, referenceOf} from '#/nostr/event'
 import {BESIDE_KEYBOARD} from '#/platform/keyboard'
 import type {TimelineResult} from '#/state/queries/timeline'
-import {space, useColors} from '#/theme'
+import {space} from '#/theme'
 
 import {Boundary} from './Boundary'
 import {Button} from './Button'
 import {Callout} from './Callout'
 import {FLOATING_BUTTON_ROOM} from './FloatingButton'
+import {PullToRefresh} from './PullToRefresh'
 import {
   type EmptyProps,
   EmptyState,
@@ -54,7 +55,6 @@ export function TimelineList<Item>({
   skeletonTestID,
 }: Props<Item>) {
   const {phase, hasMore, heldCount, loadOlder} = timeline
-  const colors = useColors()
   // At the top, new rows push in; further down, what is being read stays put.
   const [scrolled, setScrolled] = useState(false)
 
@@ -64,7 +64,10 @@ export function TimelineList<Item>({
     setStarts(count => count + 1)
     setScrolled(false)
   }
-  useScrollToTop({current: {scrollToTop: () => scrolled && startAtTop()}})
+  // A mouse cannot pull, so the open tab refreshes a list that is at its top.
+  useScrollToTop({
+    current: {scrollToTop: scrolled ? startAtTop : timeline.refresh},
+  })
 
   // A page can be all duplicates or all muted, and then the list reports its end no second time.
   const end = useRef({count: 0, pages: 0})
@@ -120,11 +123,9 @@ export function TimelineList<Item>({
           void loadOlder()
         }}
         refreshControl={
-          <RefreshControl
+          <PullToRefresh
             refreshing={phase === 'refreshing'}
             onRefresh={timeline.refresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
           />
         }
       />

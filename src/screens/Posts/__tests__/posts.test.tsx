@@ -5,6 +5,7 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native'
+import {RefreshControl} from 'react-native'
 
 import {eventCode} from '#/nostr/codes'
 import {noteTemplate} from '#/nostr/note'
@@ -134,6 +135,17 @@ test('a thread opens its picture, takes an emoji and is replied to', async () =>
   await waitFor(() =>
     expect(relay.events.map(event => event.content)).toContain('いい写真'),
   )
+})
+
+test('a pull to refresh brings the new counts', async () => {
+  const post = mio.sign({content: '引っぱって更新'})
+  const like = who => who.sign({kind: 7, content: '+', tags: [['e', post.id]]})
+  const relay = await startRelay({}, [post, like(ren)])
+  await renderApp({relays: [relay]})
+  await screen.findByLabelText('いいねする 1件')
+  relay.seed([like(hinata)])
+  await act(() => RefreshControl.latestRef.props.onRefresh())
+  expect(await screen.findByLabelText('いいねする 2件')).toBeOnTheScreen()
 })
 
 test('a search finds a post, whose hashtag opens the posts that carry it', async () => {
