@@ -1,7 +1,7 @@
 import {getOrCreate, unique} from '#/lib/collections'
 import {Signal, type Stop} from '#/lib/signal'
 import {nowSeconds} from '#/lib/time'
-import {isSameEvent, type NostrEvent} from '#/nostr/event'
+import type {NostrEvent} from '#/nostr/event'
 import {compileFilters, type Filter, packRequests} from '#/nostr/filter'
 
 import {
@@ -11,10 +11,11 @@ import {
   type Verdict,
 } from './connection'
 import {EventStore} from './eventStore'
+import {Intake} from './intake'
 import type {Limits} from './limits'
 import type {SocketState} from './socket'
 import {TIMING, type Timing} from './timing'
-import {VerifyQueue} from './verifyQueue'
+import type {VerifyQueue} from './verifyQueue'
 
 export type PoolOptions = {
   signAuth?: AuthSigner
@@ -38,12 +39,6 @@ export type Answer = {
 
 export type Receipt = {accepted: true} | {accepted: false; verdicts: Verdict[]}
 
-type Conduct = {backlog: number; valid: number; forged: number}
-
-const SUSPECT_AFTER = 3
-const DROP_AFTER = 50
-/** A relay that is this far ahead of verification is not listened to until it is caught up. */
-const LARGEST_BACKLOG = 10_000
 /** Live requests start this many seconds back, for clocks that differ. */
 const LIVE_OVERLAP = 60
 /** Beyond this many requests, a live filter's authors are matched on the device instead. */
@@ -58,15 +53,16 @@ export class RelayPool {
   /** The user's own events, as soon as a relay accepts them. */
   readonly published = new Signal<NostrEvent>()
   private readonly connections = new Map<string, Connection>()
-  private readonly conduct = new Map<string, Conduct>()
+  private readonly intake: Intake
   private closed = false
 
   constructor(private readonly options: PoolOptions = {}) {
     this.timing = {...TIMING, ...options.timing}
-    this.queue = new VerifyQueue({
+    this.intake = new Intake(this.store, {
       isCritical: options.isCritical ?? (() => false),
-      isSuspect: relay => this.conductOf(relay).forged >= SUSPECT_AFTER,
+      onForger: relay => this.connection(relay).close(),
     })
+    this.queue = this.intake.queue
   }
 
   stateOf(relay: string): SocketState {
@@ -142,7 +138,7 @@ export class RelayPool {
             })),
           onEvent: event => {
             if (!matches(event)) return
-            this.receive(event, relay, options, stored => {
+            this.intake.receive(event, relay, options, stored => {
               if (!stored || stopped) return
               heard = Math.max(heard, Math.min(stored.created_at, nowSeconds()))
               options.onEvent?.(stored, relay)
@@ -173,7 +169,9 @@ export class RelayPool {
       filters: () => filters,
       onEvent: event => {
         if (!matches(event)) return
-        const check = new Promise(done => this.receive(event, relay, {}, done))
+        const check = new Promise(done =>
+          this.intake.receive(event, relay, {}, done),
+        )
         verified = verified.then(() => check)
       },
       onCaughtUp: () => void verified.then(onAnswer),
@@ -207,7 +205,7 @@ export class RelayPool {
     options: ReadOptions = {},
   ): Promise<NostrEvent | undefined> {
     return new Promise(resolve =>
-      this.receive(event, undefined, options, resolve),
+      this.intake.receive(event, undefined, options, resolve),
     )
   }
 
@@ -227,7 +225,7 @@ export class RelayPool {
   close(): void {
     this.closed = true
     for (const connection of this.connections.values()) connection.close()
-    this.queue.clear()
+    this.intake.close()
   }
 
   private connection(relay: string): Connection {
@@ -241,14 +239,6 @@ export class RelayPool {
       if (this.closed) connection.close()
       return connection
     })
-  }
-
-  private conductOf(relay: string): Conduct {
-    return getOrCreate(this.conduct, relay, () => ({
-      backlog: 0,
-      valid: 0,
-      forged: 0,
-    }))
   }
 
   private request(
@@ -269,8 +259,8 @@ export class RelayPool {
         onEvent: event => {
           if (!matches(event)) return
           unverified++
-          overflowed ||= this.conductOf(relay).backlog >= LARGEST_BACKLOG
-          this.receive(event, relay, options, stored => {
+          overflowed ||= this.intake.isFlooding(relay)
+          this.intake.receive(event, relay, options, stored => {
             unverified--
             if (stored) options.onEvent?.(stored, relay)
             finish()
@@ -281,34 +271,6 @@ export class RelayPool {
           finish()
         },
       })
-    })
-  }
-
-  private receive(
-    event: NostrEvent,
-    relay: string | undefined,
-    {background = false}: ReadOptions,
-    done: (stored: NostrEvent | undefined) => void,
-  ): void {
-    const accept = () => done(this.store.add(event, relay ? [relay] : []))
-    const known = this.store.peek(event.id)
-    if (known && isSameEvent(known, event)) return accept()
-    const conduct = this.conductOf(relay ?? '')
-    if (this.closed || conduct.backlog >= LARGEST_BACKLOG)
-      return done(undefined)
-    conduct.backlog++
-    this.queue.check(event, relay ?? '', background, valid => {
-      conduct.backlog--
-      conduct[valid ? 'valid' : 'forged']++
-      if (valid) return accept()
-      if (
-        relay &&
-        conduct.forged >= DROP_AFTER &&
-        conduct.forged > conduct.valid
-      ) {
-        this.connection(relay).close()
-      }
-      done(undefined)
     })
   }
 }
