@@ -152,11 +152,14 @@ test('finds a key at any place in a run of hex', async () => {
   )
 })
 
-test('hashes few of the windows in a long run of hex', async () => {
+test('hashes fewer than one window in a thousand in a long run of hex', () => {
   const ids = Array.from({length: 5000}, (_, i) => digest.digestOf(`${i}`))
+  const run = ids.join('')
+  // How many windows match depends on the keys, so these are fixed ones.
+  const keys = [fingerprintOf(hex)]
   const hashing = jest.spyOn(digest, 'digestOf')
-  expect(await holdsSecret(ids.join(''))).toBe(false)
+  expect(containsKey(run, keys)).toBe(false)
   expect(hashing.mock.calls.length).toBeGreaterThan(0)
-  expect(hashing.mock.calls.length).toBeLessThan(500)
-  expect(await holdsSecret(ids.join('') + hex)).toBe(true)
+  expect(hashing.mock.calls.length).toBeLessThan(run.length / 1000)
+  expect(containsKey(run + hex, keys)).toBe(true)
 })
