@@ -180,6 +180,9 @@ test('an account is labelled, and its keys are copied: the secret one only after
   await shown(page, 'account-actions').click()
   await button(page, 'ラベルを編集').click()
   await page.getByRole('textbox', {name: 'ラベル'}).fill(' 仕事用 ')
+  await page.keyboard.press('Escape')
+  await expect(shownText(page, '変更を破棄しますか？')).toBeVisible()
+  await button(page, 'キャンセル').click()
   await button(page, '保存').click()
   await expect(shown(page, 'account-row')).toContainText('仕事用')
 

@@ -12,9 +12,24 @@ export const currentRoute = () => rootNavigation.getCurrentRoute().name
 
 export const isType = type => view => view.type === type
 
+const topModal = () => screen.container.queryAll(isType('Modal')).at(-1)
+
+/** Closes a sheet by `action`. iOS acts on that only once the sheet reports that it has gone. */
+export async function closeSheet(action) {
+  const {onDismiss} = topModal().props
+  await action()
+  await act(async () => onDismiss())
+}
+
+/** Presses a sheet's button. */
+export async function choose(name) {
+  await screen.findByRole('button', {name})
+  await closeSheet(() => press(name))
+}
+
 /** Android's Back, which a modal takes before the app hears of it. On iOS, what a swipe does. */
 export async function goBack() {
-  const modal = screen.container.queryAll(isType('Modal')).at(-1)
+  const modal = topModal()
   await act(async () => {
     if (modal) modal.props.onRequestClose()
     else if (Platform.OS === 'android')

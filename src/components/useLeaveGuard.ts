@@ -1,21 +1,14 @@
-import {t} from '@lingui/core/macro'
 import {useNavigation, usePreventRemove} from '@react-navigation/native'
 import {useRef} from 'react'
 
-import {confirm} from '#/state/overlays'
+import {confirmDiscard} from '#/state/discard'
 
 /** Asks before unsaved changes are left behind. Returns a way back that does not ask, for after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {
   const navigation = useNavigation()
   const saved = useRef(false)
   usePreventRemove(unsaved, async ({data}) => {
-    const question = {
-      title: t`変更を破棄しますか？`,
-      body: t`入力した内容は保存されません。`,
-      label: t`破棄`,
-      destructive: true,
-    }
-    if (saved.current || (await confirm(question)))
+    if (saved.current || (await confirmDiscard()))
       navigation.dispatch(data.action)
   })
   return () => {

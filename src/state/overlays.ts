@@ -29,7 +29,13 @@ export type PromptAction<Id extends string> = {
 /** Closes the sheet; `after` runs once it has gone. */
 export type CloseSheet = (after?: () => unknown) => void
 
-export type Sheet = {label: string; onDismiss?(): void} & (
+export type Sheet = {
+  label: string
+  /** It closed without a choice, for whatever reason. */
+  onDismiss?(): void
+  /** Follows `onDismiss` when it was the user who closed it. */
+  onCancel?(): unknown
+} & (
   | {type: 'menu'; groups: MenuItem[][]}
   | {
       type: 'prompt'
@@ -82,6 +88,7 @@ export function ask<Id extends string>(question: {
   title: string
   body?: string
   actions: PromptAction<Id>[]
+  onCancel?(): void
 }): Promise<Id | undefined> {
   return new Promise(resolve =>
     showSheet({
@@ -91,6 +98,7 @@ export function ask<Id extends string>(question: {
       actions: question.actions,
       choose: id => resolve(id as Id),
       onDismiss: () => resolve(undefined),
+      onCancel: question.onCancel,
     }),
   )
 }
@@ -100,6 +108,7 @@ export async function confirm(question: {
   body?: string
   label?: string
   destructive?: boolean
+  onCancel?(): void
 }): Promise<boolean> {
   const {label = t`続行`, destructive, ...text} = question
   const look = destructive ? 'destructive' : 'accent'

@@ -1,5 +1,4 @@
 import {t} from '@lingui/core/macro'
-import {useRef} from 'react'
 
 import {Button} from '#/components/Button'
 import {Field} from '#/components/Field'
@@ -8,14 +7,21 @@ import type {Account} from '#/keys/keyStore'
 import {UserError} from '#/lib/errors'
 import {characterCount} from '#/lib/text'
 import {labelAccount} from '#/state/accounts'
-import {showSheet} from '#/state/overlays'
+import {type SheetField, showFieldSheet} from '#/state/discard'
 
 const LONGEST_LABEL = 30
 
-function LabelForm({account, onDone}: {account: Account; onDone(): void}) {
-  const typed = useRef(account.label)
+function LabelForm({
+  account,
+  field,
+  onDone,
+}: {
+  account: Account
+  field: SheetField
+  onDone(): void
+}) {
   const save = useAction(async () => {
-    const label = typed.current.trim()
+    const label = field.read().trim()
     if (characterCount(label) > LONGEST_LABEL)
       throw new UserError(t`${LONGEST_LABEL}文字以内にしてください`)
     await labelAccount(account.pubkey, label)
@@ -28,9 +34,9 @@ function LabelForm({account, onDone}: {account: Account; onDone(): void}) {
         label={t`ラベル`}
         placeholder={t`例：仕事用`}
         hint={t`アカウントを見分けるためのメモです。この端末だけに保存されます。`}
-        defaultValue={account.label}
+        defaultValue={field.read()}
         error={save.error}
-        onChangeText={text => (typed.current = text)}
+        onChangeText={field.write}
       />
       <Button label={t`保存`} busy={save.busy} onPress={save.run} />
     </>
@@ -38,8 +44,6 @@ function LabelForm({account, onDone}: {account: Account; onDone(): void}) {
 }
 
 export const showLabelSheet = (account: Account): void =>
-  showSheet({
-    type: 'custom',
-    label: t`ラベルを編集`,
-    render: close => <LabelForm account={account} onDone={() => close()} />,
-  })
+  showFieldSheet(t`ラベルを編集`, account.label, (field, close) => (
+    <LabelForm account={account} field={field} onDone={close} />
+  ))

@@ -13,23 +13,28 @@ import {readEventCode, referenceCode} from '#/nostr/codes'
 import {parseContent} from '#/nostr/content'
 import {contentWarningOf, globalFeedFilter} from '#/nostr/note'
 import {isPost} from '#/nostr/thread'
-import {showSheet} from '#/state/overlays'
+import {type SheetField, showFieldSheet} from '#/state/discard'
 import {useTimeline} from '#/state/queries/timeline'
 import {useSession} from '#/state/session'
 import {space, TOUCH} from '#/theme'
 
 const RECENT = 20
 
-function QuotePicker({onPick}: {onPick(code: string): void}) {
+function QuotePicker({
+  field,
+  onPick,
+}: {
+  field: SheetField
+  onPick(code: string): void
+}) {
   const session = useSession()
-  const [typed, setTyped] = useState('')
   const [error, setError] = useState<string>()
   const recent = useTimeline({filters: [globalFeedFilter], live: false})
     .events.filter(e => isPost(e) && contentWarningOf(e) === undefined)
     .slice(0, RECENT)
   function submit() {
     // A link to a post ends in its code.
-    const pointer = readEventCode(typed.split('/').at(-1) ?? '')
+    const pointer = readEventCode(field.read().split('/').at(-1) ?? '')
     if (pointer) onPick(referenceCode(pointer.reference, pointer))
     else
       setError(
@@ -45,7 +50,8 @@ function QuotePicker({onPick}: {onPick(code: string): void}) {
         label={t`投稿や記事のID`}
         placeholder="nevent1…"
         error={error}
-        onChangeText={setTyped}
+        defaultValue={field.read()}
+        onChangeText={field.write}
         onSubmitEditing={submit}
         after={
           <Button look="ghost" size="small" label={t`追加`} onPress={submit} />
@@ -77,11 +83,9 @@ function QuotePicker({onPick}: {onPick(code: string): void}) {
 }
 
 export const showQuotePicker = (onPick: (code: string) => void): void =>
-  showSheet({
-    type: 'custom',
-    label: t`引用を追加`,
-    render: close => <QuotePicker onPick={code => close(() => onPick(code))} />,
-  })
+  showFieldSheet(t`引用を追加`, '', (field, close) => (
+    <QuotePicker field={field} onPick={code => close(() => onPick(code))} />
+  ))
 
 const styles = StyleSheet.create({
   choice: {minHeight: TOUCH, gap: space.xxs, paddingVertical: space.xs},

@@ -9,10 +9,18 @@ import {Linking, Platform} from 'react-native'
 
 import {eventCode} from '#/nostr/codes'
 import {openLightbox} from '#/state/lightbox'
-import {ask, showToast} from '#/state/overlays'
+import {ask, showSheet, showToast} from '#/state/overlays'
 import {changeSettings} from '#/state/settings'
 import {cast} from '#sandbox/sample/cast'
-import {currentRoute, goBack, isType, open, press} from '#test/phone'
+import {
+  choose,
+  closeSheet,
+  currentRoute,
+  goBack,
+  isType,
+  open,
+  press,
+} from '#test/phone'
 import {renderApp} from '#test/renderApp'
 import {prepareDevice, startRelay} from '#test/world'
 
@@ -169,6 +177,43 @@ test('Back closes a prompt, the lightbox and the drawer before the screen', asyn
   await goBack()
   expect(currentRoute()).toBe('Home')
 })
+
+test.each([
+  [
+    'Accounts',
+    'ラベル',
+    async () => {
+      await fireEvent.press(await screen.findByTestId('account-actions'))
+      await choose('ラベルを編集')
+    },
+  ],
+  ['Compose', '投稿や記事のID', () => press('引用を追加')],
+])(
+  'the sheet in %s asks before its typed text is dropped',
+  async (route, field, openSheet) => {
+    await renderApp({relays: [await startRelay()], people: [hinata]}, route)
+    await openSheet()
+    await closeSheet(goBack)
+    expect(modals()).toEqual([])
+
+    await openSheet()
+    await type(field, '書きかけ')
+    await closeSheet(goBack)
+    await seen('変更を破棄しますか？')
+    await closeSheet(goBack)
+    expect(screen.getByLabelText(field)).toHaveDisplayValue('書きかけ')
+    await closeSheet(goBack)
+    await choose('破棄')
+    expect(modals()).toEqual([])
+
+    // A link or a change of account takes the question away, and the sheet must not follow.
+    await openSheet()
+    await type(field, '書きかけ')
+    await closeSheet(goBack)
+    await act(async () => showSheet(undefined))
+    expect(modals()).toEqual([])
+  },
+)
 
 test('a link opens its screen after a slow start, and from under a sheet or the lightbox', async () => {
   const link = `NOSTR:${mio.npub.toUpperCase()}`

@@ -32,8 +32,12 @@ export function SheetHost() {
   const [closing, setClosing] = useState<Sheet>()
   const after = useRef<() => unknown>(undefined)
 
-  const close: CloseSheet = action => {
-    after.current = action ?? sheet?.onDismiss
+  const cancel = () => {
+    sheet?.onDismiss?.()
+    return sheet?.onCancel?.()
+  }
+  const close: CloseSheet = (action = cancel) => {
+    after.current = action
     setClosing(sheet)
     useOverlays.setState({sheet: undefined})
   }

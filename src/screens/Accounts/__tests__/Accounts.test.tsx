@@ -21,6 +21,7 @@ import {useOnline} from '#/state/online'
 import {useSessionStore} from '#/state/session'
 import {cast} from '#sandbox/sample/cast'
 import {lockKeychain} from '#test/keychain'
+import {choose, press} from '#test/phone'
 import {renderApp} from '#test/renderApp'
 import {eventually, prepareDevice, startRelay} from '#test/world'
 
@@ -65,16 +66,6 @@ const emit = (type, value?) =>
     [...listeners].forEach(one => one.type === type && one.listener(value)),
   )
 
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', {name}))
-/** Presses a sheet's button. iOS acts on it only once the sheet reports that it has gone. */
-async function choose(name) {
-  let modal = await screen.findByRole('button', {name})
-  while (!modal.props.onDismiss) modal = modal.parent
-  const {onDismiss} = modal.props
-  await press(name)
-  await act(async () => onDismiss())
-}
 const shownKey = async () =>
   (await screen.findAllByTestId('key-group'))
     .map(group => group.props.children)
