@@ -26,7 +26,7 @@ export function showFieldSheet(
   const sheet: Sheet = {
     type: 'custom',
     label,
-    render: close => render(field, (after = () => {}) => close(after)),
+    render: close => render(field, close),
     onCancel: () =>
       typed.trim() !== initial && confirmDiscard(() => showSheet(sheet)),
   }

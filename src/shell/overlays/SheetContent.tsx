@@ -9,13 +9,9 @@ import {Text} from '#/components/Text'
 import type {CloseSheet, Sheet} from '#/state/overlays'
 import {HAIRLINE, radius, space, themed} from '#/theme'
 
-export function SheetContent({
-  sheet,
-  close,
-}: {
-  sheet: Sheet
-  close: CloseSheet
-}) {
+export type SheetProps = {sheet: Sheet; close: CloseSheet; cancel(): void}
+
+export function SheetContent({sheet, close, cancel}: SheetProps) {
   const styles = useStyles()
   if (sheet.type === 'custom')
     return <Boundary resetKey={sheet}>{sheet.render(close)}</Boundary>
@@ -54,7 +50,7 @@ export function SheetContent({
             onPress={() => close(() => sheet.choose(id))}
           />
         ))}
-        <Button label={t`キャンセル`} look="plain" onPress={() => close()} />
+        <Button label={t`キャンセル`} look="plain" onPress={cancel} />
       </View>
     </>
   )

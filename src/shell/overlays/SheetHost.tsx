@@ -21,7 +21,7 @@ import {
 } from '#/state/overlays'
 import {COLUMN, radius, space, themed} from '#/theme'
 
-import {SheetContent} from './SheetContent'
+import {SheetContent, type SheetProps} from './SheetContent'
 import {ToastHost} from './ToastHost'
 
 const PULL_TO_CLOSE = 60
@@ -32,15 +32,16 @@ export function SheetHost() {
   const [closing, setClosing] = useState<Sheet>()
   const after = useRef<() => unknown>(undefined)
 
-  const cancel = () => {
-    sheet?.onDismiss?.()
-    return sheet?.onCancel?.()
-  }
-  const close: CloseSheet = (action = cancel) => {
+  const close: CloseSheet = action => {
     after.current = action
     setClosing(sheet)
     useOverlays.setState({sheet: undefined})
   }
+  const cancel = () =>
+    close(() => {
+      sheet?.onDismiss?.()
+      return sheet?.onCancel?.()
+    })
   // iOS can present nothing else, such as the photo picker, until the sheet has gone.
   const finish = () => {
     const action = after.current
@@ -61,13 +62,13 @@ export function SheetHost() {
       aria-label={shown?.label}
       visible={!!sheet}
       onDismiss={finish}
-      onRequestClose={() => close()}>
-      {sheet && <Panel sheet={sheet} close={close} />}
+      onRequestClose={cancel}>
+      {sheet && <Panel sheet={sheet} close={close} cancel={cancel} />}
     </Modal>
   )
 }
 
-function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
+function Panel({sheet, close, cancel}: SheetProps) {
   const styles = useStyles()
   const {top, bottom} = useSafeAreaInsets()
   const [progress] = useState(() => new Animated.Value(0))
@@ -87,7 +88,7 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
     pulled,
   )
   const tall = sheet.type === 'custom' && sheet.tall
-  const content = <SheetContent sheet={sheet} close={close} />
+  const content = <SheetContent sheet={sheet} close={close} cancel={cancel} />
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -99,13 +100,13 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
         <Pressable
           role="button"
           aria-label={t`閉じる`}
-          onPress={() => close()}
+          onPress={cancel}
           style={styles.fill}
         />
       </Animated.View>
       <Animated.View
         accessibilityViewIsModal
-        onAccessibilityEscape={() => close()}
+        onAccessibilityEscape={cancel}
         style={[
           styles.panel,
           tall && styles.tall,
@@ -120,7 +121,7 @@ function Panel({sheet, close}: {sheet: Sheet; close: CloseSheet}) {
           }}
           onResponderMove={event => pulled.setValue(distance(event))}
           onResponderRelease={event =>
-            distance(event) > PULL_TO_CLOSE ? close() : pulled.setValue(0)
+            distance(event) > PULL_TO_CLOSE ? cancel() : pulled.setValue(0)
           }
           onResponderTerminate={() => pulled.setValue(0)}>
           <View style={styles.grip} />
