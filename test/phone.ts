@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native'
 import {DeviceEventEmitter, Platform} from 'react-native'
 
+import {sleep} from '#/lib/time'
 import {go, rootNavigation} from '#/state/navigation'
 
 export const open = (...route) => act(async () => go(...route))
@@ -12,13 +13,10 @@ export const currentRoute = () => rootNavigation.getCurrentRoute().name
 
 export const isType = type => view => view.type === type
 
-const topModal = () => screen.container.queryAll(isType('Modal')).at(-1)
-
-/** Closes a sheet by `action`. iOS acts on that only once the sheet reports that it has gone. */
+/** Closes a sheet by `action`, and waits the tick after which iOS's Modal reports that it has gone. */
 export async function closeSheet(action) {
-  const {onDismiss} = topModal().props
   await action()
-  await act(async () => onDismiss())
+  await act(() => sleep(0))
 }
 
 /** Presses a sheet's button. */
@@ -29,7 +27,7 @@ export async function choose(name) {
 
 /** Android's Back, which a modal takes before the app hears of it. On iOS, what a swipe does. */
 export async function goBack() {
-  const modal = topModal()
+  const modal = screen.container.queryAll(isType('Modal')).at(-1)
   await act(async () => {
     if (modal) modal.props.onRequestClose()
     else if (Platform.OS === 'android')
